@@ -1,0 +1,7 @@
+export { getBackoffDelayMs } from './backoff';
+export { type CandidateQueue, createCandidateQueue } from './candidateQueue';
+export { type ApiClient, createApiClient, unwrapResponse } from './client';
+export { ApiError, type ErrorDetails, NetworkError } from './errors';
+export { type EventStream, type EventStreamOptions, openEventStream } from './eventStream';
+export type { paths } from './schema';
+export type { ConnectionOptions, ErrorCode, Fetch, Schemas, StreamEvent } from './types';
