@@ -9,7 +9,11 @@ export type PeerConfiguration = Schemas['MediaRoom'];
 export interface MediaTrack {
   readonly kind: string;
   enabled: boolean;
-  stop(): void;
+}
+
+export interface Microphone {
+  readonly track: MediaTrack;
+  close(): void;
 }
 
 export interface TrackSender {
@@ -54,7 +58,7 @@ export interface MediaEngine {
   getMicrophonePermission(): Promise<PermissionStatus>;
   requestMicrophonePermission(): Promise<PermissionStatus>;
   /** Rejects when the permission is denied or the microphone is unavailable. */
-  openMicrophone(): Promise<MediaTrack>;
+  openMicrophone(): Promise<Microphone>;
   /** Fills its parent with a remote video track. */
   readonly VideoView: ComponentType<VideoViewProps>;
 }
