@@ -23,7 +23,7 @@ function createAppProject(displayName, platform, overrides) {
     },
     transformIgnorePatterns,
     resolver: 'react-native-worklets/jest/resolver.js',
-    setupFilesAfterEnv: ['<rootDir>/frontend/testing/setup.ts'],
+    setupFilesAfterEnv: ['./frontend/testing/setup.ts'].filter(require('fs').existsSync),
     ...overrides,
   };
 }
@@ -33,6 +33,8 @@ function createNodeProject(directory, ignoredDirectories = []) {
     ...common,
     displayName: directory,
     testEnvironment: 'node',
+    // digest-fetch is published only as an ES module.
+    transformIgnorePatterns: ['/node_modules/(?!digest-fetch/)'],
     testMatch: [`<rootDir>/${directory}/**/*.test.ts?(x)`],
     testPathIgnorePatterns: ['/node_modules/', ...ignoredDirectories.map((d) => `<rootDir>/${d}/`)],
     transform: {
