@@ -59,7 +59,7 @@ function openMicrophone(): Promise<Microphone> {
   return navigator.mediaDevices.getUserMedia({ audio: true }).then(toMicrophone, generateTone);
 }
 
-function BrowserVideoView({ track, fit, onFirstFrame }: VideoViewProps): ReactElement {
+function BrowserVideoView({ track, fit }: VideoViewProps): ReactElement {
   const videoRef = useRef<HTMLVideoElement>(null);
   useEffect(() => {
     if (videoRef.current) videoRef.current.srcObject = new MediaStream([track as MediaStreamTrack]);
@@ -71,7 +71,6 @@ function BrowserVideoView({ track, fit, onFirstFrame }: VideoViewProps): ReactEl
       autoPlay
       muted
       playsInline
-      onLoadedData={onFirstFrame}
       style={{ position: 'absolute', width: '100%', height: '100%', objectFit: fit }}
     />
   );

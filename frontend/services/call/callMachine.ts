@@ -164,7 +164,7 @@ function applyAccept(state: CallState, callId: string, nowMs: number): CallTrans
 
   const call: LiveCall = { ...ringing, phase: 'accepting', deadlineMs: nowMs + ACCEPT_TIMEOUT_MS };
   return chain(moveToForeground(state, call), (next) =>
-    toTransition(next, { type: 'start_accepting', call }),
+    toTransition(next, { type: 'start_accepting', callId }),
   );
 }
 

@@ -55,10 +55,9 @@ export type CallEvent =
 
 export type CallEffect =
   | { type: 'start_ringing'; call: LiveCall }
-  | { type: 'start_accepting'; call: LiveCall }
   | { type: 'start_conversation'; callId: string; isResumed: boolean }
   | { type: 'release_call'; callId: string; reason: EndReason }
-  | { type: 'fetch_call' | 'send_decline' | 'send_end'; callId: string };
+  | { type: 'start_accepting' | 'fetch_call' | 'send_decline' | 'send_end'; callId: string };
 
 export interface CallTransition {
   state: CallState;

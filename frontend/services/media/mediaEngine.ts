@@ -48,7 +48,6 @@ export interface PeerConnection {
 export interface VideoViewProps {
   track: MediaTrack;
   fit: 'cover' | 'contain';
-  onFirstFrame: () => void;
 }
 
 /** The platform's WebRTC primitives. It has no method that opens the camera. */

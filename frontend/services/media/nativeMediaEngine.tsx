@@ -29,19 +29,12 @@ async function openMicrophone(): Promise<Microphone> {
   return { track, close: () => stream.release() };
 }
 
-function NativeVideoView({ track, fit, onFirstFrame }: VideoViewProps): ReactElement {
+function NativeVideoView({ track, fit }: VideoViewProps): ReactElement {
   // The panel's tracks belong to no stream, and RTCView renders only streams.
   const stream = useMemo(() => new MediaStream([track as MediaStreamTrack]), [track]);
   useEffect(() => () => stream.release(false), [stream]);
 
-  return (
-    <RTCView
-      streamURL={stream.toURL()}
-      objectFit={fit}
-      onDimensionsChange={onFirstFrame}
-      style={StyleSheet.absoluteFill}
-    />
-  );
+  return <RTCView streamURL={stream.toURL()} objectFit={fit} style={StyleSheet.absoluteFill} />;
 }
 
 export function createNativeMediaEngine(): MediaEngine {

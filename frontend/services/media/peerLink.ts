@@ -1,4 +1,4 @@
-import type { Schemas } from '@lintel/api-client';
+import { createCandidateQueue, type Schemas } from '@lintel/api-client';
 
 import type { IceCandidate, MediaTrack, PeerConnection } from './mediaEngine';
 
@@ -28,8 +28,15 @@ export interface PeerLink {
 export function openPeerLink(options: PeerLinkOptions): PeerLink {
   const { connection, connectionId } = options;
   let isClosed = false;
-  let remoteDescriptionSet: Promise<void> | null = null;
-  const queuedCandidates: IceCandidate[] = [];
+
+  const remoteCandidates = createCandidateQueue<IceCandidate>((candidate) => {
+    if (!isClosed) connection.addIceCandidate(candidate).catch(ignoreCandidateError);
+  });
+  // Requests can overtake each other, and the panel learns `connectionId` from the offer.
+  const localCandidates = createCandidateQueue<IceCandidate>((candidate) => {
+    if (isClosed) return;
+    options.sendSignal({ kind: 'candidate', connectionId, candidate }).catch(ignoreCandidateError);
+  });
 
   const { sender } = connection.addTransceiver('audio', { direction: 'sendrecv' });
   if (options.hasCamera) connection.addTransceiver('video', { direction: 'recvonly' });
@@ -45,33 +52,19 @@ export function openPeerLink(options: PeerLinkOptions): PeerLink {
     const { sdp = '' } = await connection.createOffer();
     await connection.setLocalDescription({ type: 'offer', sdp });
     if (!isClosed) await options.sendSignal({ kind: 'offer', connectionId, sdp });
+    localCandidates.flush();
   }
 
-  async function sendCandidate({ candidate, sdpMid, sdpMLineIndex }: IceCandidate): Promise<void> {
-    // Requests can overtake each other, and the panel learns `connectionId` from the offer.
-    await offerSent;
-    if (isClosed) return;
-    const fields = { candidate, sdpMid: sdpMid ?? null, sdpMLineIndex: sdpMLineIndex ?? null };
-    await options.sendSignal({ kind: 'candidate', connectionId, candidate: fields });
-  }
-
-  function addCandidate(candidate: IceCandidate): void {
-    if (!remoteDescriptionSet) return void queuedCandidates.push(candidate);
-    remoteDescriptionSet
-      .then(() => connection.addIceCandidate(candidate))
-      .catch(ignoreCandidateError);
-  }
-
-  function applyAnswer(sdp: string): void {
-    if (remoteDescriptionSet) return;
-    remoteDescriptionSet = connection.setRemoteDescription({ type: 'answer', sdp });
-    remoteDescriptionSet.catch(reportError);
-    queuedCandidates.splice(0).forEach(addCandidate);
+  async function applyAnswer(sdp: string): Promise<void> {
     options.onAnswer();
+    await connection.setRemoteDescription({ type: 'answer', sdp });
+    remoteCandidates.flush();
   }
 
-  connection.addEventListener('icecandidate', ({ candidate }) => {
-    if (candidate?.candidate) sendCandidate(candidate).catch(ignoreCandidateError);
+  connection.addEventListener('icecandidate', (event) => {
+    if (!event.candidate?.candidate) return;
+    const { candidate, sdpMid = null, sdpMLineIndex = null } = event.candidate;
+    localCandidates.add({ candidate, sdpMid, sdpMLineIndex });
   });
   connection.addEventListener('track', ({ track }) => {
     if (!isClosed && track?.kind === 'video') options.onVideoTrack(track);
@@ -80,14 +73,13 @@ export function openPeerLink(options: PeerLinkOptions): PeerLink {
     if (!isClosed) options.onStateChange(connection.connectionState);
   });
 
-  const offerSent = sendOffer();
-  offerSent.catch(reportError);
+  sendOffer().catch(reportError);
 
   return {
     receiveSignal(signal) {
       if (isClosed || signal.connectionId !== connectionId) return;
-      if (signal.kind === 'answer' && signal.sdp) applyAnswer(signal.sdp);
-      if (signal.kind === 'candidate' && signal.candidate) addCandidate(signal.candidate);
+      if (signal.kind === 'answer' && signal.sdp) applyAnswer(signal.sdp).catch(reportError);
+      if (signal.kind === 'candidate' && signal.candidate) remoteCandidates.add(signal.candidate);
     },
     sendTrack(track) {
       sender.replaceTrack(track).catch(reportError);

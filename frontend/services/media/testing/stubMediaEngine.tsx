@@ -1,0 +1,97 @@
+import { View } from 'react-native';
+
+import type { PermissionStatus } from '../../push/pushGateway';
+import type {
+  IceCandidate,
+  MediaEngine,
+  MediaTrack,
+  Microphone,
+  PeerConnection,
+  PeerConnectionEvents,
+  TrackSender,
+} from '../mediaEngine';
+
+export class StubPeerConnection implements PeerConnection {
+  connectionState: PeerConnection['connectionState'] = 'new';
+  readonly transceivers: string[] = [];
+  readonly remoteCandidates: IceCandidate[] = [];
+  remoteSdp: string | null = null;
+  sentTrack: MediaTrack | null = null;
+  private readonly listeners = new Map<string, (event: never) => void>();
+
+  addTransceiver(kind: string, { direction }: { direction: string }): { sender: TrackSender } {
+    this.transceivers.push(`${kind}:${direction}`);
+    return { sender: { replaceTrack: async (track) => void (this.sentTrack = track) } };
+  }
+
+  async createOffer(): Promise<{ sdp: string }> {
+    return { sdp: 'offer-sdp' };
+  }
+
+  async setLocalDescription(): Promise<void> {}
+
+  async setRemoteDescription({ sdp }: { sdp: string }): Promise<void> {
+    this.remoteSdp = sdp;
+  }
+
+  async addIceCandidate(candidate: IceCandidate): Promise<void> {
+    if (this.remoteSdp === null) throw new Error('addIceCandidate precedes setRemoteDescription.');
+    this.remoteCandidates.push(candidate);
+  }
+
+  addEventListener(type: string, listener: (event: never) => void): void {
+    this.listeners.set(type, listener);
+  }
+
+  close(): void {
+    this.connectionState = 'closed';
+  }
+
+  emit<Type extends keyof PeerConnectionEvents>(
+    type: Type,
+    event: PeerConnectionEvents[Type],
+  ): void {
+    this.listeners.get(type)?.(event as never);
+  }
+
+  changeState(state: PeerConnection['connectionState']): void {
+    this.connectionState = state;
+    this.emit('connectionstatechange', {});
+  }
+}
+
+export class StubMediaEngine implements MediaEngine {
+  readonly connections: StubPeerConnection[] = [];
+  readonly openMicrophones = new Set<Microphone>();
+  permission: PermissionStatus = 'granted';
+  readonly VideoView = jest.fn(() => <View testID="remote-video" />);
+
+  get latestConnection(): StubPeerConnection {
+    const connection = this.connections.at(-1);
+    if (!connection) throw new Error('createPeerConnection has not been called.');
+    return connection;
+  }
+
+  createPeerConnection(): PeerConnection {
+    this.connections.push(new StubPeerConnection());
+    return this.latestConnection;
+  }
+
+  async getMicrophonePermission(): Promise<PermissionStatus> {
+    return this.permission;
+  }
+
+  async requestMicrophonePermission(): Promise<PermissionStatus> {
+    if (this.permission === 'undetermined') this.permission = 'granted';
+    return this.permission;
+  }
+
+  async openMicrophone(): Promise<Microphone> {
+    const microphone: Microphone = {
+      track: { kind: 'audio', enabled: true },
+      close: () => void this.openMicrophones.delete(microphone),
+    };
+    this.openMicrophones.add(microphone);
+    return microphone;
+  }
+}
