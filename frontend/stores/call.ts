@@ -45,7 +45,11 @@ export function removeAudioVideo(callId: string): void {
   useCallStore.setState({ audioVideoByCallId });
 }
 
+export function selectIsCallVisible({ calls, ending }: CallState): boolean {
+  return calls.length > 0 || ending !== null;
+}
+
 /** True while the call overlay covers the app. */
 export function useIsCallVisible(): boolean {
-  return useCallStore((store) => store.calls.length > 0 || store.ending !== null);
+  return useCallStore(selectIsCallVisible);
 }

@@ -1,5 +1,3 @@
-import { Linking } from 'react-native';
-
 import { updateAudioVideo, useCallStore } from '../../stores/call';
 import { getServices } from '../appServices';
 import { dispatchCallEvent, getMediaSession } from './callController';
@@ -27,8 +25,8 @@ export function silenceRingtone(callId: string): void {
 
 /** Asks for the microphone during a call, through the system settings once it was refused. */
 export async function enableMicrophone(callId: string): Promise<void> {
-  const { mediaEngine } = getServices();
-  if ((await mediaEngine.getMicrophonePermission()) === 'denied') return Linking.openSettings();
+  const { mediaEngine, openSystemSettings } = getServices();
+  if ((await mediaEngine.getMicrophonePermission()) === 'denied') return openSystemSettings();
   await mediaEngine.requestMicrophonePermission();
   await getMediaSession(callId)?.openMicrophone();
 }

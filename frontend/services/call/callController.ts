@@ -1,11 +1,16 @@
-import { selectAudioVideo, updateAudioVideo, useCallStore } from '../../stores/call';
+import {
+  selectAudioVideo,
+  selectIsCallVisible,
+  updateAudioVideo,
+  useCallStore,
+} from '../../stores/call';
 import { getServices } from '../appServices';
 import type { MediaSession } from '../media/mediaSession';
 import type { SystemCallEndReason, SystemCallUi } from '../push/pushGateway';
 import { fetchCall, postAccept, postDecline, postEnd } from './callApi';
 import { applyCallEvent, findCall } from './callMachine';
 import { CallRuntime, reportServerCall } from './callRuntime';
-import type { CallEffect, CallEvent, EndReason, LiveCall } from './callTypes';
+import type { CallEffect, CallEnding, CallEvent, EndReason, LiveCall } from './callTypes';
 
 const SYSTEM_END_REASONS: Record<EndReason, SystemCallEndReason> = {
   answered_elsewhere: 'answered_elsewhere',
@@ -23,7 +28,11 @@ const SYSTEM_END_REASONS: Record<EndReason, SystemCallEndReason> = {
   test_completed: 'local_ended',
 };
 
+const ENDING_DURATION_MS = 6_000;
+const OWN_ENDING_DURATION_MS = 1_500;
+
 const runtimes = new Map<string, CallRuntime>();
+let endingTimer: ReturnType<typeof setTimeout> | undefined;
 
 function getCallUi(): SystemCallUi {
   return getServices().pushGateway.callUi;
@@ -36,6 +45,19 @@ export function dispatchCallEvent(event: CallEvent): void {
   useCallStore.setState(state);
   effects.forEach(runEffect);
   useCallStore.getState().calls.forEach((call) => runtimes.get(call.callId)?.update(call));
+  if (state.ending !== ending) scheduleDismissal(state.ending);
+
+  const hasReleasedScreen = ending !== null || effects.some(({ type }) => type === 'release_call');
+  if (hasReleasedScreen && !selectIsCallVisible(state)) getCallUi().leaveLockScreen();
+}
+
+function scheduleDismissal(ending: CallEnding | null): void {
+  clearTimeout(endingTimer);
+  if (!ending) return;
+  endingTimer = setTimeout(
+    () => dispatchCallEvent({ type: 'ending_dismissed' }),
+    ending.reason === 'ended_locally' ? OWN_ENDING_DURATION_MS : ENDING_DURATION_MS,
+  );
 }
 
 export function refreshCall(callId: string): void {
@@ -61,6 +83,7 @@ export function setSpeakerOn(callId: string, isSpeakerOn: boolean): void {
 export function resetCalls(): void {
   runtimes.forEach((runtime) => runtime.close());
   runtimes.clear();
+  clearTimeout(endingTimer);
   useCallStore.setState(useCallStore.getInitialState());
 }
 
@@ -119,5 +142,4 @@ function releaseCall(callId: string, reason: EndReason): void {
   runtimes.get(callId)?.close();
   runtimes.delete(callId);
   getCallUi().reportEnded(callId, SYSTEM_END_REASONS[reason]);
-  if (useCallStore.getState().calls.length === 0) getCallUi().leaveLockScreen();
 }

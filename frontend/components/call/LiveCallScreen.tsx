@@ -1,0 +1,83 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { silenceRingtone } from '../../services/call/callActions';
+import type { LiveCall } from '../../services/call/callTypes';
+import type { VideoViewProps } from '../../services/media/mediaEngine';
+import { selectAudioVideo, useCallStore } from '../../stores/call';
+import { CallBackdrop } from './CallBackdrop';
+import { CallNotice } from './CallNotice';
+import { InCallScreen } from './InCallScreen';
+import { IncomingScreen } from './IncomingScreen';
+import { RemoteVideo } from './RemoteVideo';
+import { ReplySheet } from './ReplySheet';
+import { useSnapshot } from './useSnapshot';
+import { WaitingCallCard } from './WaitingCallCard';
+
+interface LiveCallScreenProps {
+  call: LiveCall;
+  waitingCall: LiveCall | undefined;
+}
+
+export function LiveCallScreen({ call, waitingCall }: LiveCallScreenProps): ReactElement {
+  const { t } = useTranslation('call');
+  const audioVideo = useCallStore((store) => selectAudioVideo(store, call.callId));
+  const snapshot = useSnapshot(call);
+  const [fit, setFit] = useState<VideoViewProps['fit']>('cover');
+  const [isReplying, setIsReplying] = useState(false);
+  const [sentReply, setSentReply] = useState<string | null>(null);
+
+  const { videoTrack, status } = audioVideo;
+  // A frozen frame must never pass for the live picture.
+  const isVideoLive = call.phase === 'active' && status === 'connected' && videoTrack !== null;
+
+  function openReplySheet(): void {
+    silenceRingtone(call.callId);
+    setIsReplying(true);
+  }
+
+  const notices = (
+    <>
+      {waitingCall && <WaitingCallCard call={waitingCall} isBusy={call.phase !== 'ringing'} />}
+      {sentReply && (
+        <CallNotice
+          tone="success"
+          icon="chatbubble"
+          message={t('notices.replySent', { text: sentReply })}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <>
+      {/* Mounted under the backdrop during the ring, so that the first frame finds its view. */}
+      {videoTrack && <RemoteVideo track={videoTrack} fit={fit} isLive={isVideoLive} />}
+      {!isVideoLive && <CallBackdrop snapshotUrl={snapshot.url} />}
+      {call.phase === 'ringing' ? (
+        <IncomingScreen
+          call={call}
+          snapshot={snapshot}
+          notices={notices}
+          onReply={openReplySheet}
+        />
+      ) : (
+        <InCallScreen
+          call={call}
+          audioVideo={audioVideo}
+          snapshot={snapshot}
+          videoFit={isVideoLive ? fit : null}
+          notices={notices}
+          onVideoFitChange={setFit}
+          onReply={openReplySheet}
+        />
+      )}
+      <ReplySheet
+        callId={call.callId}
+        isVisible={isReplying}
+        onSent={setSentReply}
+        onClose={() => setIsReplying(false)}
+      />
+    </>
+  );
+}
