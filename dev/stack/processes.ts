@@ -1,5 +1,5 @@
 import { spawn, type ChildProcess } from 'node:child_process';
-import { createWriteStream, mkdirSync } from 'node:fs';
+import { appendFileSync, mkdirSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 
@@ -20,8 +20,8 @@ export interface ProcessSpec {
 }
 
 export interface SupervisorOptions {
-  /** Receives one `<name>.log` file per process. */
-  logDirectory: string;
+  /** Emptied first, then receives one `<name>.log` file per process. */
+  logDirectory?: string;
   onLine?: (name: string, line: string) => void;
   /** Called when a process from `start` exits without `stop` or `kill`. */
   onUnexpectedExit?: (error: Error) => void;
@@ -38,10 +38,9 @@ export class ManagedProcess implements Service {
     readonly spec: ProcessSpec,
     { logDirectory, onLine }: SupervisorOptions,
   ) {
-    mkdirSync(logDirectory, { recursive: true });
-    const logFile = createWriteStream(path.join(logDirectory, `${spec.name}.log`));
+    const logPath = logDirectory && path.join(logDirectory, `${spec.name}.log`);
     const recordLine = (line: string): void => {
-      logFile.write(`${line}\n`);
+      if (logPath) appendFileSync(logPath, `${line}\n`);
       this.recentLines.push(line);
       this.recentLines.splice(0, this.recentLines.length - RETAINED_LINE_COUNT);
       onLine?.(spec.name, line);
@@ -59,7 +58,7 @@ export class ManagedProcess implements Service {
     this.exitCode = new Promise((resolve) => {
       child.on('close', (code) => {
         this.hasExited = true;
-        logFile.end(() => resolve(code));
+        resolve(code);
       });
     });
   }
@@ -101,11 +100,11 @@ export class ManagedProcess implements Service {
     await this.exitCode;
   }
 
-  private waitWhileRunning(
+  private async waitWhileRunning(
     description: string,
     checkCondition: () => Promise<boolean> | boolean,
   ): Promise<void> {
-    return waitUntil(`${this.spec.name} ${description}`, () => {
+    await waitUntil(`${this.spec.name} ${description}`, () => {
       if (this.hasExited) throw this.createExitError();
       return checkCondition();
     });
@@ -116,6 +115,10 @@ export class ManagedProcess implements Service {
 export class Supervisor extends ServiceGroup {
   constructor(private readonly options: SupervisorOptions) {
     super();
+    if (options.logDirectory) {
+      rmSync(options.logDirectory, { recursive: true, force: true });
+      mkdirSync(options.logDirectory, { recursive: true });
+    }
   }
 
   /** Starts a long-running process. To restart one, pass its `spec` again. */

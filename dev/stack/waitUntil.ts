@@ -2,13 +2,18 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 const POLL_INTERVAL_MS = 100;
 
-export async function waitUntil(
+type Falsy = false | null | undefined;
+
+/** Polls `getValue`, and resolves to its first truthy result. */
+export async function waitUntil<Value>(
   description: string,
-  checkCondition: () => Promise<boolean> | boolean,
+  getValue: () => Promise<Value | Falsy> | Value | Falsy,
   timeoutMs = 120_000,
-): Promise<void> {
+): Promise<Value> {
   const deadline = performance.now() + timeoutMs;
-  while (!(await checkCondition())) {
+  for (;;) {
+    const value = await getValue();
+    if (value) return value;
     if (performance.now() > deadline) {
       throw new Error(`Timed out after ${timeoutMs} ms waiting until ${description}.`);
     }
