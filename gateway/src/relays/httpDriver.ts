@@ -42,7 +42,11 @@ class RequestNotSentError extends Error {}
  * Opens one connection per request and checks the deadline after it is established. The check
  * therefore covers a slow TCP handshake and the second request of a digest exchange.
  */
-function createGuardedAgent(connection: RelayConnection, hasTimeLeft: () => boolean): Agent {
+function createGuardedAgent(
+  connection: RelayConnection,
+  hasTimeLeft: () => boolean,
+  onNotSent: (error: RequestNotSentError) => void,
+): Agent {
   const connect = buildConnector({
     timeout: CONNECT_TIMEOUT_MS,
     rejectUnauthorized: connection.verifyCertificate,
@@ -53,7 +57,9 @@ function createGuardedAgent(connection: RelayConnection, hasTimeLeft: () => bool
       connect(options, (cause, socket) => {
         if (socket && hasTimeLeft()) return callback(null, socket);
         socket?.destroy();
-        callback(new RequestNotSentError('Request was not sent', { cause }), null);
+        const error = new RequestNotSentError('Request was not sent', { cause });
+        onNotSent(error);
+        callback(error, null);
       }),
   });
 }
@@ -77,7 +83,10 @@ export function createHttpDriver(
     { method, path, body, contentType }: RelayRequest,
     hasTimeLeft: () => boolean,
   ): Promise<RelayResponse> {
-    const dispatcher = createGuardedAgent(connection, hasTimeLeft);
+    let notSentError: RequestNotSentError | undefined;
+    const dispatcher = createGuardedAgent(connection, hasTimeLeft, (error) => {
+      notSentError = error;
+    });
     const init: RequestInit & { dispatcher: Agent } = {
       method,
       body,
@@ -90,6 +99,8 @@ export function createHttpDriver(
     try {
       const response = await httpClient.fetch(new URL(path, connection.url).href, init);
       return { status: response.status, body: await response.text() };
+    } catch (error) {
+      throw notSentError ?? error;
     } finally {
       await dispatcher.destroy();
     }
@@ -103,7 +114,7 @@ export function createHttpDriver(
       return outcome === 'pulsed' ? { outcome } : { outcome, detail: describeResponse(response) };
     } catch (error) {
       const detail = describeError(error);
-      const wasSent = !((error as Error).cause instanceof RequestNotSentError);
+      const wasSent = !(error instanceof RequestNotSentError);
       if (wasSent) return { outcome: 'unknown', detail };
       return { outcome: hasTimeLeft() ? 'relay_error' : 'expired', detail };
     }
