@@ -1,0 +1,27 @@
+"""Celery settings."""
+
+from typing import Any
+
+CELERY_TASK_IGNORE_RESULT = True
+CELERY_TASK_ACKS_LATE = True
+CELERY_TASK_REJECT_ON_WORKER_LOST = True
+CELERY_WORKER_HIJACK_ROOT_LOGGER = False
+CELERY_BROKER_CONNECTION_MAX_RETRIES = None
+# A request that enqueues a task must fail quickly while Redis is down.
+CELERY_TASK_PUBLISH_RETRY_POLICY = {"max_retries": 1, "interval_start": 0}
+CELERY_BROKER_TRANSPORT_OPTIONS = {"socket_connect_timeout": 2, "socket_timeout": 15}
+
+_INTERVAL_SECONDS_BY_TASK = {
+    "calls.tasks.finalize_overdue_calls": 5,
+    "entrances.tasks.finalize_overdue_unlocks": 5,
+    "entrances.tasks.announce_offline_entrances": 5,
+    "console.tasks.send_entrance_alerts": 60,
+    "privacy.tasks.complete_deletion_requests": 300,
+    "passes.tasks.release_pin_codes": 3600,
+    "privacy.tasks.purge_expired_history": 3600,
+}
+
+CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
+    task: {"task": task, "schedule": interval, "options": {"expires": interval}}
+    for task, interval in _INTERVAL_SECONDS_BY_TASK.items()
+}

@@ -1,0 +1,1 @@
+"""Settings of Apple Wallet and Google Wallet."""
