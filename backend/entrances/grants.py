@@ -1,0 +1,53 @@
+from collections.abc import Iterable
+from uuid import UUID
+
+from django.db import transaction
+from django.db.models import Exists, OuterRef, QuerySet
+from django.http import Http404
+
+from accounts.models import User
+from common.events import Audience, Resource, publish_data_change
+from entrances.models import AccessGrant, Entrance
+from properties.models import Membership
+
+
+def get_granted_entrance_ids(membership: Membership) -> set[UUID]:
+    grants = AccessGrant.objects.effective().filter(membership=membership)
+    return set(grants.values_list("entrance_id", flat=True))
+
+
+def is_entrance_granted(membership_id: UUID, entrance_id: UUID) -> bool:
+    grants = AccessGrant.objects.effective()
+    return grants.filter(membership=membership_id, entrance=entrance_id).exists()
+
+
+def list_granted_entrances(user: User) -> QuerySet[Entrance]:
+    grants = AccessGrant.objects.effective().filter(membership__user=user)
+    entrances = Entrance.objects.filter(id__in=grants.values("entrance"))
+    return entrances.select_related("property").order_by("created_at", "name")
+
+
+def select_unlock_membership(
+    user: User, entrance: Entrance, membership_id: UUID | None
+) -> tuple[Membership, bool]:
+    """Returns the user's membership at the entrance's property, and whether it may open it."""
+    grants = AccessGrant.objects.effective().filter(membership=OuterRef("id"), entrance=entrance)
+    memberships = user.memberships.active().filter(tenancy__unit__property=entrance.property_id)
+    if membership_id:
+        memberships = memberships.filter(id=membership_id)
+    annotated = memberships.annotate(is_granted=Exists(grants))
+    membership = annotated.order_by("-is_granted", "created_at").first()
+    if membership is None:
+        raise Http404
+    return membership, membership.is_granted
+
+
+@transaction.atomic
+def replace_grants(membership: Membership, entrance_ids: Iterable[UUID]) -> None:
+    membership.grants.all().delete()
+    AccessGrant.objects.bulk_create(
+        AccessGrant(membership=membership, entrance_id=entrance_id) for entrance_id in entrance_ids
+    )
+    # A holder's grant limits the whole household's.
+    publish_data_change(Audience.TENANCY, membership.tenancy_id, Resource.MEMBERSHIPS)
+    publish_data_change(Audience.TENANCY, membership.tenancy_id, Resource.ENTRANCES)
