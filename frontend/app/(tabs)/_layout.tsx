@@ -1,0 +1,17 @@
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+
+import { TabBar, TABS } from '../../components/navigation/TabBar';
+import { OnboardingGate } from '../../components/onboarding/OnboardingGate';
+
+export default function TabsLayout(): ReactElement {
+  return (
+    <OnboardingGate>
+      <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+        {TABS.map(({ routeName }) => (
+          <Tabs.Screen key={routeName} name={routeName} />
+        ))}
+      </Tabs>
+    </OnboardingGate>
+  );
+}

@@ -1,0 +1,21 @@
+// The package root would bundle every icon font.
+import Ionicons from '@expo/vector-icons/Ionicons';
+import type { ReactElement } from 'react';
+
+import { useTheme } from '../../theme';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+export const iconFontAssets = Ionicons.font;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: string;
+}
+
+/** Decorative: the control or text beside it carries the accessible label. */
+export function Icon({ name, size = 20, color }: IconProps): ReactElement {
+  const { colors } = useTheme();
+  return <Ionicons aria-hidden name={name} size={size} color={color ?? colors.textPrimary} />;
+}

@@ -1,0 +1,48 @@
+export default {
+  actions: {
+    retry: 'Retry',
+    cancel: 'Cancel',
+    close: 'Close',
+    back: 'Back',
+    done: 'Done',
+    save: 'Save',
+    continue: 'Continue',
+    openSettings: 'Open settings',
+  },
+  tabs: {
+    home: 'Home',
+    passes: 'Passes',
+    history: 'History',
+    household: 'Household',
+  },
+  entranceTypes: {
+    gate: 'Gate',
+    door: 'Door',
+    garage: 'Garage',
+    elevator: 'Elevator',
+  },
+  roles: {
+    holder: 'Holder',
+    household: 'Member',
+    staff: 'Staff',
+  },
+  settings: 'Settings',
+  unit: 'Unit {{name}}',
+  today: 'Today',
+  yesterday: 'Yesterday',
+  tomorrow: 'Tomorrow',
+  timeZone: '{{city}} time',
+  loading: 'Loading',
+  loadFailed: "Couldn't load this",
+  rateLimited_one: 'Too many attempts. Try again in a minute.',
+  rateLimited_other: 'Too many attempts. Try again in {{count}} minutes.',
+  offline: {
+    title: "You're offline",
+    message: "This will load by itself when you're back online.",
+    readOnly: 'Offline — showing what was last saved',
+  },
+  failure: {
+    title: 'Something went wrong',
+    message: 'Nothing was lost. Try again, or restart Lintel.',
+  },
+};

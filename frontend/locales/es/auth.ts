@@ -1,0 +1,85 @@
+import type en from '../en/auth';
+
+export default {
+  welcome: {
+    tagline: 'Mira quién llama.\nÁbrele desde donde estés.',
+    emailLabel: 'El correo con el que te invitaron',
+    sendCode: 'Enviarme un código',
+    usePassword: 'Usar una contraseña',
+  },
+  email: {
+    label: 'Correo',
+    placeholder: 'nombre@ejemplo.com',
+    invalid: 'Escribe un correo válido.',
+  },
+  code: {
+    title: 'Revisa tu correo',
+    message:
+      'Si {{email}} tiene una invitación, recibirás un código de 6 dígitos. Vale durante 10 minutos.',
+    label: 'Código de 6 dígitos',
+    paste: 'Pegar código',
+    incomplete: 'Escribe los 6 dígitos.',
+    clipboardEmpty: 'Copia primero el código del correo.',
+    resend: 'Enviar otro código',
+    resendIn: 'Otro código en {{seconds}} s',
+    resent: 'Te hemos enviado otro código.',
+  },
+  password: {
+    title: 'Hola de nuevo',
+    message: 'Inicia sesión con la contraseña que creaste en Lintel.',
+    label: 'Contraseña',
+    required: 'Escribe tu contraseña.',
+    show: 'Mostrar contraseña',
+    hide: 'Ocultar contraseña',
+    useCode: '¿La olvidaste? Recibe un código',
+  },
+  signIn: 'Iniciar sesión',
+  signOut: 'Cerrar sesión',
+  permissions: {
+    title: 'No te pierdas ninguna visita',
+    message: 'Lintel nunca usa tu cámara. Esto es lo que sí necesita.',
+    allow: 'Permitir',
+    allowNamed: 'Permitir {{name}}',
+    granted: 'Activado',
+    denied: 'Desactivado',
+    required: 'Para llamadas',
+    optional: 'Opcional',
+    notifications: {
+      title: 'Notificaciones',
+      reason: 'Para que tu teléfono suene cuando llamen a la puerta, incluso bloqueado.',
+    },
+    microphone: {
+      title: 'Micrófono',
+      reason: 'Para que las visitas te oigan. Solo se activa cuando contestas.',
+    },
+    location: {
+      title: 'Ubicación',
+      reason: 'Muestra primero la entrada más cercana al llegar. Nunca sale de tu teléfono.',
+    },
+  },
+  invitations: {
+    title: 'Tienes una invitación',
+    message: 'Acepta para atender a las visitas y abrir las entradas desde este teléfono.',
+    invitedBy: 'De {{name}}',
+    invitedByManager: 'Del administrador de tu propiedad',
+    expires: 'Válida hasta el {{date}}',
+    accept: 'Aceptar',
+    acceptNamed: 'Aceptar la invitación a {{name}}',
+    decline: 'Rechazar',
+    declineNamed: 'Rechazar la invitación a {{name}}',
+    declineTitle: '¿Rechazar esta invitación?',
+    declineMessage: 'Necesitarás otra invitación para unirte a {{name}}.',
+    later: 'Decidir más tarde',
+  },
+  otherAccount: {
+    title: 'Esta invitación es para otra cuenta',
+    message: 'Se envió a {{invitedEmail}} y has iniciado sesión como {{email}}.',
+    switch: 'Cambiar de cuenta',
+  },
+  noProperty: {
+    title: 'Aún no tienes ninguna propiedad vinculada: consulta al administrador.',
+    message: 'Pídele que invite a {{email}}. La invitación aparecerá aquí.',
+    checkAgain: 'Volver a comprobar',
+    unchanged: 'Aún no hay ninguna invitación.',
+  },
+} satisfies typeof en;

@@ -1,0 +1,21 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+
+import { type Credentials, requestSignInCode, signIn, signOut } from '../services/auth';
+import { getErrorMessage } from '../services/errorMessage';
+import { showToast } from '../stores/toast';
+
+export function useRequestCode(): UseMutationResult<void, Error, string> {
+  return useMutation({ mutationFn: requestSignInCode });
+}
+
+export function useSignIn(): UseMutationResult<void, Error, Credentials> {
+  // gcTime 0 drops the password from memory together with the screen.
+  return useMutation({ mutationFn: signIn, gcTime: 0 });
+}
+
+export function useSignOut(): UseMutationResult<void, Error, void> {
+  return useMutation({
+    mutationFn: signOut,
+    onError: (error) => showToast({ message: getErrorMessage(error), tone: 'danger' }),
+  });
+}
