@@ -62,5 +62,9 @@ export default {
     notWorking: 'Not working',
     notTested: 'Not tested',
   },
+  noProperty: {
+    title: 'No property linked yet',
+    message: 'Ask your property manager for an invitation, then test your phone.',
+  },
   offline: 'Offline — connect to test your phone',
 };

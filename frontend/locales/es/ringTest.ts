@@ -68,5 +68,9 @@ export default {
     notWorking: 'No funciona',
     notTested: 'Sin probar',
   },
+  noProperty: {
+    title: 'Aún no tienes una propiedad vinculada',
+    message: 'Pide una invitación a la administración y luego prueba tu teléfono.',
+  },
   offline: 'Sin conexión: conéctate para probar tu teléfono',
 } satisfies typeof en;

@@ -67,5 +67,9 @@ export default {
     notWorking: 'En échec',
     notTested: 'Non testée',
   },
+  noProperty: {
+    title: 'Aucune résidence associée',
+    message: 'Demandez une invitation à votre gestionnaire, puis testez votre téléphone.',
+  },
   offline: 'Hors ligne — connectez-vous pour tester votre téléphone',
 } satisfies typeof en;

@@ -1,0 +1,1 @@
+export { RingTestScreen as default } from '../../components/ringTest/RingTestScreen';
