@@ -1,9 +1,14 @@
+import { mkdir, readdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { startStaticServer } from './httpServer';
 import { LOOPBACK_HOST } from './network';
-import { resolveFromRoot } from './paths';
+import { getStateDirectory, resolveFromRoot } from './paths';
 import type { ProcessSpec, Supervisor } from './processes';
+
+// Metro caches an export's inlined variables without their values in the cache key. Every stack
+// therefore builds with this address, in a cache of its own, and replaces it in the output.
+const PLACEHOLDER_API_URL = 'http://api.invalid';
 
 function createExpoSpec(project: string, apiUrl: string, args: string[]): ProcessSpec {
   return {
@@ -58,7 +63,17 @@ export async function startBuiltPreview(
 ): Promise<void> {
   const outputDirectory = path.join(stateDirectory, 'preview');
   const args = ['export', '--platform', 'web', '--output-dir', outputDirectory];
-  await supervisor.run(createExpoSpec('preview', apiUrl, args));
+  const spec = createExpoSpec('preview', PLACEHOLDER_API_URL, args);
+  const cacheDirectory = getStateDirectory('metro');
+  await mkdir(cacheDirectory, { recursive: true });
+  await supervisor.run({ ...spec, env: { ...spec.env, TMPDIR: cacheDirectory } });
+
+  const bundleDirectory = path.join(outputDirectory, '_expo/static/js/web');
+  for (const name of await readdir(bundleDirectory)) {
+    const bundlePath = path.join(bundleDirectory, name);
+    const bundle = await readFile(bundlePath, 'utf8');
+    await writeFile(bundlePath, bundle.replaceAll(PLACEHOLDER_API_URL, apiUrl));
+  }
   supervisor.add(await startStaticServer(port, outputDirectory));
 }
 
