@@ -5,3 +5,4 @@ export { ApiError, type ErrorDetails, NetworkError } from './errors';
 export { type EventStream, type EventStreamOptions, openEventStream } from './eventStream';
 export type { paths } from './schema';
 export type { ConnectionOptions, ErrorCode, Fetch, Schemas, StreamEvent } from './types';
+export { isUnitNumber } from './units';

@@ -1,4 +1,4 @@
-import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
+import { prepareZXingModule, purgeZXingModule, readBarcodes } from 'zxing-wasm/reader';
 import decoderUrl from 'zxing-wasm/reader/zxing_reader.wasm?url';
 
 import { createCameraSupervisor } from './cameraSupervisor';
@@ -7,13 +7,26 @@ import type { Camera } from './types';
 const MAX_FRAME_PIXELS = 1280;
 const SNAPSHOT_QUALITY = 0.75;
 
+// The decoder's default location is a CDN.
+const DECODER_OVERRIDES = { locateFile: () => decoderUrl };
+
+/** The library caches the module, and also a failed download unless it is purged. */
+async function loadDecoder(): Promise<void> {
+  try {
+    await prepareZXingModule({ overrides: DECODER_OVERRIDES, fireImmediately: true });
+  } catch (error) {
+    purgeZXingModule();
+    throw error;
+  }
+}
+
 export function createCamera(openCamera: () => Promise<MediaStream>): Camera {
   const { store, setEnabled } = createCameraSupervisor(openCamera);
   const video = Object.assign(document.createElement('video'), { muted: true, playsInline: true });
   const canvas = document.createElement('canvas');
 
-  // The decoder's default location is a CDN.
-  prepareZXingModule({ overrides: { locateFile: () => decoderUrl } });
+  // Loaded now, because a later deployment removes this build's assets from the server.
+  loadDecoder().catch(console.warn);
 
   store.subscribe(({ stream }) => {
     video.srcObject = stream;
@@ -38,6 +51,7 @@ export function createCamera(openCamera: () => Promise<MediaStream>): Camera {
       drawFrame() &&
       new Promise((resolve) => canvas.toBlob(resolve, 'image/jpeg', SNAPSHOT_QUALITY)),
     readQrCode: async () => {
+      await loadDecoder();
       const frame = drawFrame()?.getImageData(0, 0, canvas.width, canvas.height);
       if (!frame) return null;
       const [barcode] = await readBarcodes(frame, { formats: ['QRCode'], maxNumberOfSymbols: 1 });

@@ -22,11 +22,9 @@ export function StatusScreen(props: StatusScreenProps): ReactNode {
   return (
     <Layout className="status">
       <div className="status-body" key={title}>
-        {!reply && (
-          <div className={`status-icon tone-${tone}`}>
-            {Icon ? <Icon aria-hidden /> : <span className="spinner" />}
-          </div>
-        )}
+        <div className={`status-icon tone-${tone}`}>
+          {Icon ? <Icon aria-hidden /> : <span className="spinner" />}
+        </div>
         <Title>{title}</Title>
         {message && <p className="hint">{message}</p>}
         {reply && <ReplyCard reply={reply} />}

@@ -57,6 +57,7 @@ export default {
     connecting: 'Answered. Connecting…',
     connected: 'Connected',
     talking: 'Connected. You can talk now.',
+    noMedia: 'They can’t hear you yet, but they can still let you in.',
     noMicrophone: 'The microphone isn’t working. They can still let you in.',
     voiceOnly: 'Voice call',
     selfView: 'What the resident will see',

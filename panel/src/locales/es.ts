@@ -59,6 +59,7 @@ export default {
     connecting: 'Han contestado. Conectando…',
     connected: 'Conectado',
     talking: 'Conectado. Ya puedes hablar.',
+    noMedia: 'Todavía no te oyen, pero pueden abrirte.',
     noMicrophone: 'El micrófono no funciona. Aun así pueden abrirte.',
     voiceOnly: 'Llamada de voz',
     selfView: 'Lo que verá el residente',

@@ -1,10 +1,10 @@
+import { isUnitNumber } from '@lintel/api-client';
 import type { TFunction } from 'i18next';
 
 import type { FailureCode } from '../logic/errors';
 
-/** "4B" becomes "Unit 4B". A name such as "Front desk" or "Suite 200" stays as it is. */
 export function formatUnit(t: TFunction, name: string): string {
-  return /^(\S*\d\S*|\S{1,2})$/.test(name) ? t('unit', { name }) : name;
+  return isUnitNumber(name) ? t('unit', { name }) : name;
 }
 
 export function formatFailure(t: TFunction, failure: FailureCode): string {

@@ -60,6 +60,7 @@ export default {
     connecting: 'On vous répond. Connexion…',
     connected: 'En ligne',
     talking: 'En ligne. Vous pouvez parler.',
+    noMedia: 'On ne vous entend pas encore, mais on peut vous ouvrir.',
     noMicrophone: 'Le micro ne fonctionne pas. On peut quand même vous ouvrir.',
     voiceOnly: 'Appel vocal',
     selfView: 'Ce que verra le résident',

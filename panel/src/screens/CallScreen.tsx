@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IoCall, IoCheckmarkCircle, IoMic, IoMicOff } from 'react-icons/io5';
 import { useStore } from 'zustand';
@@ -20,6 +20,22 @@ function getStage(state: CallInProgress): 'calling' | 'connecting' | 'talking' {
   return state.media.isConnected ? 'talking' : 'connecting';
 }
 
+const MEDIA_TIMEOUT_MS = 8_000;
+
+/** Returns true once `isActive` has been true for `timeoutMs` without interruption. */
+function useHasTimedOut(isActive: boolean, timeoutMs: number): boolean {
+  const [hasTimedOut, setHasTimedOut] = useState(false);
+  useEffect(() => {
+    if (!isActive) return;
+    const timer = setTimeout(() => setHasTimedOut(true), timeoutMs);
+    return () => {
+      clearTimeout(timer);
+      setHasTimedOut(false);
+    };
+  }, [isActive, timeoutMs]);
+  return hasTimedOut;
+}
+
 export function CallScreen({ state }: { state: CallInProgress }): ReactNode {
   const { t } = useTranslation();
   const { camera, visit, showScreen } = usePanel();
@@ -28,6 +44,7 @@ export function CallScreen({ state }: { state: CallInProgress }): ReactNode {
   const stage = getStage(state);
   const reply = state.phase === 'live' ? state.call.reply : null;
   const hasMicrophoneFailed = state.phase === 'live' && state.media.hasMicrophoneFailed;
+  const hasMediaFailed = useHasTimedOut(stage === 'connecting', MEDIA_TIMEOUT_MS);
   const VoiceIcon = stage === 'talking' ? IoMic : IoCall;
 
   return (
@@ -57,8 +74,12 @@ export function CallScreen({ state }: { state: CallInProgress }): ReactNode {
             message={t('door.message')}
           />
         )}
-        {hasMicrophoneFailed && !isDoorOpen && (
-          <Notice icon={IoMicOff} tone="warning" title={t('call.noMicrophone')} />
+        {(hasMediaFailed || hasMicrophoneFailed) && !isDoorOpen && (
+          <Notice
+            icon={IoMicOff}
+            tone="warning"
+            title={t(hasMediaFailed ? 'call.noMedia' : 'call.noMicrophone')}
+          />
         )}
       </div>
       <div className="actions">

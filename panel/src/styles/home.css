@@ -20,7 +20,7 @@
 }
 
 .welcome:lang(es) {
-  font-size: 0.7em;
+  font-size: 0.6em;
 }
 
 .home-options {

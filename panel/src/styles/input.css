@@ -106,6 +106,21 @@ form .section-label {
   overflow-y: auto;
 }
 
+/* Touch browsers hide the default scrollbar, which leaves no sign of further units. */
+.unit-list::-webkit-scrollbar {
+  width: 0.625rem;
+}
+
+.unit-list::-webkit-scrollbar-track {
+  margin-block: 0.75rem;
+}
+
+.unit-list::-webkit-scrollbar-thumb {
+  border: 0.1875rem solid var(--surface);
+  border-radius: 1rem;
+  background: var(--textSecondary);
+}
+
 .unit-list-message {
   display: grid;
   place-content: center;

@@ -41,6 +41,14 @@
   font-size: 4.75rem;
 }
 
+.status-body:has(.reply) .status-icon {
+  width: 5rem;
+  height: 5rem;
+  margin-bottom: 0;
+  box-shadow: none;
+  font-size: 2.75rem;
+}
+
 .status-icon .spinner {
   font-size: 2.75rem;
 }
@@ -189,6 +197,15 @@
     flex-direction: row;
     gap: 4rem;
     text-align: start;
+  }
+
+  /* A fixed width keeps the portrait still when the stage text changes. */
+  .call-summary:only-child > :last-child {
+    width: 22rem;
+  }
+
+  .call .status-body:has(.reply + .notice) .call-summary {
+    display: none;
   }
 }
 

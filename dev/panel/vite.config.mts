@@ -1,6 +1,6 @@
 import { defineConfig, mergeConfig } from 'vite';
 
-import panelConfig from '../../panel/vite.config';
+import panelConfig from '../../panel/vite.config.ts';
 
 export default mergeConfig(
   panelConfig,
