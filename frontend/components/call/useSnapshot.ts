@@ -29,6 +29,7 @@ export function useSnapshot({ callId, snapshotUrl, snapshotVersion }: LiveCall):
     retryOnMount: false,
     staleTime: 'static',
     gcTime: 60_000,
+    meta: { isLocal: true },
   });
   return { url: data ?? null, isLoading: !data && isFetching };
 }

@@ -6,12 +6,19 @@ import { useSessionStore } from '../../stores/session';
 import { getServices } from '../appServices';
 import { subscribeToEvents } from '../liveEvents';
 import type { IncomingCall, SystemCallAction, Unsubscribe } from '../push/pushGateway';
+import { restoreSession } from '../session';
 import { acceptCall, hangUpCall } from './callActions';
 import { fetchActiveCalls } from './callApi';
 import { dispatchCallEvent, getMediaSession, refreshCall, resetCalls } from './callController';
 import { startRingtoneWatcher } from './ringtone';
 
+/** A keychain that was locked at launch may be readable by now. Requests wait for the session. */
+function retryUnreadableSession(): void {
+  if (useSessionStore.getState().status === 'unreadable') void restoreSession();
+}
+
 function handlePush(call: IncomingCall): void {
+  retryUnreadableSession();
   if (useSessionStore.getState().status === 'signedOut') {
     dispatchCallEvent({ type: 'call_cancelled', callId: call.callId, reason: 'access_ended' });
   } else {
@@ -20,6 +27,7 @@ function handlePush(call: IncomingCall): void {
 }
 
 function handleSystemAction(action: SystemCallAction): void {
+  retryUnreadableSession();
   if (action.type === 'mute') getMediaSession(action.callId)?.setMuted(action.isMuted);
   else if (action.type === 'accept') acceptCall(action.callId);
   else hangUpCall(action.callId);

@@ -1,0 +1,270 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Image } from 'expo-image';
+import { BackHandler } from 'react-native';
+
+import {
+  buildIncomingCall,
+  buildWonCall,
+  CALL_ID,
+  SECOND_CALL_ID,
+} from '../../../services/call/testing/callFixtures';
+import { advanceTime, startCallHarness } from '../../../services/call/testing/callHarness';
+import { buildErrorResponse } from '../../../testing/fixtures';
+import { renderWithProviders } from '../../../testing/renderScreen';
+import { CallPresenter } from '../CallPresenter';
+
+jest.mock('expo-audio', () => require('../../../services/call/testing/stubAudio'));
+
+const CALL_PATH = `/api/v1/calls/${CALL_ID}`;
+const UNLOCK = `POST ${CALL_PATH}/unlock`;
+const REPLY = `POST ${CALL_PATH}/replies`;
+const OPENED = { result: 'ok', messageKey: null };
+
+async function renderPresenter() {
+  const harness = await startCallHarness();
+  await renderWithProviders(<CallPresenter />);
+  return harness;
+}
+
+async function press(name: string, role = 'button') {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await advanceTime(500);
+}
+
+async function renderActiveCall(overrides = {}) {
+  const harness = await renderPresenter();
+  await harness.answer(overrides);
+  await harness.connectMedia();
+  await advanceTime(500);
+  return harness;
+}
+
+describe('the incoming screen', () => {
+  it('names the entrance, the property and the unit', async () => {
+    const harness = await renderPresenter();
+
+    await harness.ring();
+
+    expect(screen.getByRole('heading', { name: 'Lobby door' })).toBeOnTheScreen();
+    expect(screen.getByText('Cedar Court · Unit 4B')).toBeOnTheScreen();
+  });
+
+  it('shows the snapshot once it is uploaded', async () => {
+    jest.spyOn(Image, 'prefetch').mockResolvedValue(true);
+    const harness = await renderPresenter();
+    await harness.ring();
+
+    await harness.emitEvent({
+      type: 'snapshot_uploaded',
+      callId: CALL_ID,
+      snapshotUrl: 'https://a/b',
+    });
+    await advanceTime(100);
+
+    expect(screen.getByLabelText('Picture of the visitor')).toBeOnTheScreen();
+  });
+
+  it('closes on Decline and tells the server', async () => {
+    const harness = await renderPresenter();
+    await harness.ring();
+
+    await press('Decline');
+
+    expect(screen.queryByTestId('call-screen')).toBeNull();
+    expect(harness.countRequests(`POST ${CALL_PATH}/decline`)).toBe(1);
+  });
+
+  it('stays open on Android back', async () => {
+    const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+    const harness = await renderPresenter();
+    await harness.ring();
+
+    const isHandled = await act(async () => addEventListener.mock.calls[0]?.[1]({} as never));
+
+    expect(isHandled).toBe(true);
+    expect(screen.getByRole('button', { name: 'Accept' })).toBeOnTheScreen();
+  });
+
+  it('confirms a test ring', async () => {
+    const harness = await renderPresenter();
+    await harness.runAction(() => harness.gateway.emitRing(buildIncomingCall({ isTest: true })));
+
+    await press('Accept');
+
+    expect(screen.getByText('Your phone rings')).toBeOnTheScreen();
+  });
+});
+
+describe('the in-call screen', () => {
+  it('renders the video view once, from the ring through a minute of the timer', async () => {
+    const harness = await renderPresenter();
+    await harness.ring();
+    await harness.connectMedia();
+    const videoView = screen.getByTestId('remote-video', { includeHiddenElements: true });
+    await press('Accept');
+    harness.engine.VideoView.mockClear();
+
+    for (let second = 0; second < 61; second += 1) await advanceTime(1_000);
+
+    expect(screen.getByText('1:01')).toBeOnTheScreen();
+    expect(screen.getByTestId('remote-video')).toBe(videoView);
+    expect(harness.engine.VideoView).not.toHaveBeenCalled();
+  });
+
+  it('does not hang up on the second tap of a double tap on Accept', async () => {
+    const harness = await renderPresenter();
+    await harness.answer();
+
+    await press('End');
+
+    expect(harness.countRequests(`POST ${CALL_PATH}/end`)).toBe(0);
+  });
+
+  it('mutes the microphone and says so', async () => {
+    const harness = await renderActiveCall();
+
+    await press('Mute', 'switch');
+
+    expect(harness.engine.latestConnection.sentTrack?.enabled).toBe(false);
+    expect(screen.getByText("You're muted")).toBeOnTheScreen();
+  });
+
+  it('starts on the speaker and switches to the earpiece', async () => {
+    const harness = await renderActiveCall();
+    const setSpeakerEnabled = jest.spyOn(harness.gateway.callUi, 'setSpeakerEnabled');
+
+    await press('Speaker', 'switch');
+
+    expect(setSpeakerEnabled).toHaveBeenCalledWith(false);
+  });
+
+  it('warns in the last minute', async () => {
+    await renderActiveCall({ remainingMs: 59_000 });
+
+    expect(screen.getByText('This call ends in 0:59')).toBeOnTheScreen();
+  });
+
+  it('leaves view-only mode when the microphone is turned on', async () => {
+    const harness = await renderPresenter();
+    harness.engine.permission = 'undetermined';
+    await harness.answer();
+    await harness.connectMedia();
+    expect(screen.getByText("They can't hear you")).toBeOnTheScreen();
+
+    await press('Turn on');
+
+    expect(screen.getByText('They can hear you, not see you')).toBeOnTheScreen();
+  });
+
+  it('switches to a waiting call', async () => {
+    const harness = await renderActiveCall();
+    harness.routes[`POST /api/v1/calls/${SECOND_CALL_ID}/accept`] = buildWonCall({
+      id: SECOND_CALL_ID,
+    });
+    await harness.ring({ id: SECOND_CALL_ID, entranceName: 'Main gate' });
+
+    await press('End and accept');
+
+    expect(screen.getByRole('heading', { name: 'Main gate' })).toBeOnTheScreen();
+  });
+});
+
+describe('Unlock', () => {
+  it('sends nothing on a tap on "Opened"', async () => {
+    const harness = await renderActiveCall();
+    harness.routes[UNLOCK] = OPENED;
+
+    await press('Unlock');
+    await press('Opened');
+
+    expect(harness.countRequests(UNLOCK)).toBe(1);
+  });
+
+  it('says when the entrance did not respond', async () => {
+    const harness = await renderActiveCall();
+    harness.routes[UNLOCK] = { result: 'timeout', messageKey: 'entrance_timeout' };
+
+    await press('Unlock');
+
+    expect(screen.getByText(/Entrance didn.t respond/)).toBeOnTheScreen();
+  });
+
+  it('works after media has failed', async () => {
+    const harness = await renderPresenter();
+    harness.routes[UNLOCK] = OPENED;
+    await harness.answer();
+    await advanceTime(6_000);
+    expect(screen.getByText(/Video and sound couldn't connect/)).toBeOnTheScreen();
+
+    await press('Unlock');
+
+    expect(screen.getByRole('button', { name: 'Opened' })).toBeOnTheScreen();
+  });
+
+  it('is replaced by the reason outside the grant', async () => {
+    await renderActiveCall({ canUnlock: false });
+
+    expect(screen.queryByRole('button', { name: 'Unlock' })).toBeNull();
+    expect(screen.getByText("You don't have access to open this entrance.")).toBeOnTheScreen();
+  });
+});
+
+describe('the reply sheet', () => {
+  it('sends a preset while the call keeps ringing', async () => {
+    const harness = await renderPresenter();
+    await harness.ring();
+    await press('Reply without speaking');
+
+    await press('On my way');
+
+    expect(harness.getRequestBodies(REPLY)).toEqual([{ preset: 'on_my_way' }]);
+    expect(screen.getByText('Shown to the visitor: “On my way”')).toBeOnTheScreen();
+  });
+
+  it('sends trimmed text during the call', async () => {
+    const harness = await renderActiveCall();
+    await press('Reply');
+    fireEvent.changeText(screen.getByLabelText('Or write your own'), '  Third floor ');
+
+    await press('Send');
+
+    expect(harness.getRequestBodies(REPLY)).toEqual([{ text: 'Third floor' }]);
+  });
+
+  it('keeps the text when sending fails', async () => {
+    const harness = await renderActiveCall();
+    harness.routes[REPLY] = () => buildErrorResponse(503, 'service_unavailable');
+    await press('Reply');
+    fireEvent.changeText(screen.getByLabelText('Or write your own'), 'Third floor');
+
+    await press('Send');
+
+    expect(screen.getByDisplayValue('Third floor')).toBeOnTheScreen();
+    expect(screen.queryByText(/Shown to the visitor/)).toBeNull();
+  });
+});
+
+describe('the ending screen', () => {
+  it.each([
+    ['answered_elsewhere', 'Answered by another member'],
+    ['missed', 'Missed call'],
+    ['visitor_left', 'The visitor left'],
+  ] as const)('shows %s as "%s"', async (reason, title) => {
+    const harness = await renderPresenter();
+    await harness.ring();
+
+    await harness.emitEvent({ type: 'call_cancelled', callId: CALL_ID, reason });
+
+    expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
+  });
+
+  it('closes by itself', async () => {
+    const harness = await renderPresenter();
+    await harness.ring();
+    await harness.emitEvent({ type: 'call_cancelled', callId: CALL_ID, reason: 'missed' });
+
+    await advanceTime(6_000);
+
+    expect(screen.queryByTestId('call-screen')).toBeNull();
+  });
+});
