@@ -64,7 +64,7 @@ export class Backend {
     { host = LOOPBACK_HOST, reload = false } = {},
   ): Promise<ManagedProcess> {
     const args = [
-      ...['-m', 'uvicorn', 'config.asgi:application', '--host', host, '--port', String(port)],
+      ...['-m', 'uvicorn', 'lintel_dev.asgi:application', '--host', host, '--port', String(port)],
       ...['--lifespan', 'off', '--no-access-log', '--log-level', 'warning'],
       // Event streams never finish, so a graceful shutdown needs a limit.
       ...['--timeout-keep-alive', '90', '--timeout-graceful-shutdown', '1'],

@@ -83,7 +83,6 @@ async function startServices(
     supervisor.run({ name: 'build-panel', command: 'npm', args: ['run', 'build', '-w', 'panel'] }),
     backend.runCommand('migrate', '--no-input'),
   ]);
-  await backend.runCommand('collectstatic', '--no-input');
   const api = startUnit('lintel-api');
   startUnit('lintel-beat');
   await Promise.all([
