@@ -1,11 +1,26 @@
 import type { Peer, PeerOptions } from './types';
 
+/**
+ * At the initial bitrate estimate, the encoder drops larger frames until the source has adapted,
+ * which about doubles the time to the first frame.
+ */
+const INITIAL_PIXEL_COUNT = 640 * 480;
+const FULL_RESOLUTION_DELAY_MS = 3_000;
+
+function setVideoScale(sender: RTCRtpSender, scale: number): Promise<void> {
+  const parameters = sender.getParameters();
+  for (const encoding of parameters.encodings) encoding.scaleResolutionDownBy = scale;
+  return sender.setParameters(parameters).catch(console.warn);
+}
+
 export function createWebRtcPeer({ room, onCandidate, onStateChange }: PeerOptions): Peer {
   const connection = new RTCPeerConnection({
     iceServers: room.iceServers,
     iceTransportPolicy: room.iceTransportPolicy,
   });
   const speaker = new Audio();
+  const attachedTracks = new Set<MediaStreamTrack>();
+  let resolutionTimer: ReturnType<typeof setTimeout> | undefined;
 
   connection.addEventListener('connectionstatechange', onStateChange);
   connection.addEventListener('icecandidate', ({ candidate }) => {
@@ -16,6 +31,18 @@ export function createWebRtcPeer({ room, onCandidate, onStateChange }: PeerOptio
 
   function findTransceiver(kind: string): RTCRtpTransceiver | undefined {
     return connection.getTransceivers().find(({ receiver }) => receiver.track.kind === kind);
+  }
+
+  async function attachTrack(track: MediaStreamTrack): Promise<void> {
+    const sender = findTransceiver(track.kind)?.sender;
+    if (!sender || attachedTracks.has(track)) return;
+    attachedTracks.add(track);
+    const { width = 0, height = 0 } = track.getSettings();
+    if (width * height > INITIAL_PIXEL_COUNT) {
+      resolutionTimer = setTimeout(() => setVideoScale(sender, 1), FULL_RESOLUTION_DELAY_MS);
+      await setVideoScale(sender, Math.ceil(Math.sqrt((width * height) / INITIAL_PIXEL_COUNT)));
+    }
+    await sender.replaceTrack(track);
   }
 
   return {
@@ -35,9 +62,7 @@ export function createWebRtcPeer({ room, onCandidate, onStateChange }: PeerOptio
       connection.addIceCandidate(candidate).catch(console.warn);
     },
     sendStream: (stream) => {
-      for (const track of stream.getTracks()) {
-        findTransceiver(track.kind)?.sender.replaceTrack(track).catch(console.warn);
-      }
+      for (const track of stream.getTracks()) attachTrack(track).catch(console.warn);
     },
     playRemoteAudio: () => {
       const track = findTransceiver('audio')?.receiver.track;
@@ -48,6 +73,7 @@ export function createWebRtcPeer({ room, onCandidate, onStateChange }: PeerOptio
     },
     isConnected: () => connection.connectionState === 'connected',
     close: () => {
+      clearTimeout(resolutionTimer);
       speaker.srcObject = null;
       connection.close();
     },

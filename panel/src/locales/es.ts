@@ -85,7 +85,7 @@ export default {
     failed: 'No se pudo hacer la llamada',
   },
   replies: {
-    on_my_way: 'Voy en camino',
+    on_my_way: 'Ya voy',
     leave_at_door: 'Déjalo en la puerta',
     come_back_later: 'Vuelve más tarde, por favor',
   },

@@ -7,7 +7,7 @@ export default {
     retry: 'Réessayer',
   },
   language: 'Langue',
-  unit: 'Unité {{name}}',
+  unit: 'Logement {{name}}',
   keyboard: {
     label: 'Clavier à l’écran',
     space: 'Espace',
@@ -35,7 +35,7 @@ export default {
   home: {
     welcome: 'Bienvenue à',
     call: 'Appeler un résident',
-    callHint: 'Cherchez par unité ou par nom',
+    callHint: 'Cherchez par logement ou par nom',
     pin: 'Saisir un code',
     scan: 'Scanner un pass',
     frontDesk: 'Accueil',
@@ -44,16 +44,16 @@ export default {
   },
   directory: {
     title: 'Qui venez-vous voir ?',
-    search: 'Unité ou nom',
+    search: 'Logement ou nom',
     call: 'Appeler',
     select: 'Choisir',
     loading: 'Chargement de l’annuaire',
     noMatch: 'Aucun résultat pour « {{search}} »',
-    noMatchHint: 'Certains noms ne sont pas affichés. Essayez le numéro de l’unité.',
-    empty: 'Aucune unité pour le moment',
+    noMatchHint: 'Certains noms ne sont pas affichés. Essayez le numéro du logement.',
+    empty: 'Aucun logement pour le moment',
     emptyHint: 'Veuillez contacter le gestionnaire.',
-    more: 'Saisissez une unité ou un nom pour en voir plus.',
-    unitRequired: 'Pour quelle unité est votre code ?',
+    more: 'Saisissez un logement ou un nom pour en voir plus.',
+    unitRequired: 'Pour quel logement est votre code ?',
   },
   call: {
     calling: 'Appel en cours…',
@@ -87,7 +87,7 @@ export default {
   },
   replies: {
     on_my_way: 'J’arrive',
-    leave_at_door: 'Laissez-le devant la porte',
+    leave_at_door: 'Laissez-le à la porte',
     come_back_later: 'Merci de repasser plus tard',
   },
   message: {
