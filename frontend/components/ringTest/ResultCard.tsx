@@ -66,7 +66,7 @@ function useContent(status: RingTestStatus): Content {
 
 export function ResultCard({ status }: { status: RingTestStatus }): ReactElement {
   const { icon, tone, title, message, delay } = useContent(status);
-  useAnnouncement(status.type === 'idle' ? null : [title, delay].filter(Boolean).join(', '));
+  useAnnouncement(status.type === 'idle' ? undefined : [title, delay].filter(Boolean).join(', '));
 
   return (
     <GradientCard style={styles.card}>

@@ -78,7 +78,7 @@ function RingTest({ membership }: { membership: Schemas['Membership'] }): ReactE
     >
       <OfflineBanner message={t('offline')} />
       {error && !isOffline && (
-        <Banner tone="danger" icon="alert-circle-outline" message={getErrorMessage(error)} />
+        <Banner tone="danger" icon="alert-circle-outline" title={getErrorMessage(error)} />
       )}
       <ResultCard status={status} />
       <SectionLabel>{t('checks.heading')}</SectionLabel>
