@@ -1,3 +1,4 @@
+from datetime import datetime
 from typing import Self
 
 from django.contrib.postgres.fields import ArrayField
@@ -7,6 +8,7 @@ from django.utils import timezone
 
 from common.models import UuidModel
 from entrances.models import Entrance, UnlockEvent, build_stayed_shut_filter
+from passes.schedule import WeeklyWindow, find_opening_time
 from properties.models import Membership, Property, Tenancy
 
 
@@ -23,7 +25,14 @@ class PassStatus(models.TextChoices):
     USED_UP = "used_up"
 
 
+LIVE_STATUSES = [PassStatus.SCHEDULED, PassStatus.ACTIVE]
+
+
 class Pass(UuidModel):
+    # Not stored. `selectors.annotate_status` derives them from the uses and the clock.
+    status: str
+    use_count: int
+
     property = models.ForeignKey(Property, models.CASCADE, related_name="passes")
     tenancy = models.ForeignKey(Tenancy, models.CASCADE, related_name="passes")
     # The creator's membership. Null after the creator's deletion.
@@ -49,6 +58,7 @@ class Pass(UuidModel):
 
     class Meta:
         verbose_name_plural = "passes"
+        indexes = [models.Index(fields=["property", "kind", "valid_to"], name="pass_live")]
         constraints = [
             models.UniqueConstraint(
                 fields=["property", "code"],
@@ -59,6 +69,23 @@ class Pass(UuidModel):
 
     def __str__(self) -> str:
         return self.label
+
+    def is_live(self) -> bool:
+        return self.status in LIVE_STATUSES
+
+    def get_weekly_window(self) -> WeeklyWindow | None:
+        if self.weekly_start_time is None or self.weekly_end_time is None:
+            return None
+        return WeeklyWindow(self.weekly_days, self.weekly_start_time, self.weekly_end_time)
+
+    def find_opening_time(self, at: datetime) -> datetime | None:
+        """Returns the first instant from `at` on that the pass's times allow, if any."""
+        start = max(at, self.valid_from)
+        zone = self.property.get_zone()
+        return find_opening_time(start, self.valid_to, self.get_weekly_window(), zone)
+
+    def is_supported_by(self, entrance: Entrance) -> bool:
+        return entrance.has_keypad if self.kind == PassKind.PIN else entrance.has_camera
 
 
 class PassUseQuerySet(models.QuerySet["PassUse"]):
@@ -79,3 +106,43 @@ class PassUse(UuidModel):
     at = models.DateTimeField(default=timezone.now)
 
     objects = PassUseQuerySet.as_manager()
+
+
+class GuestArrival(UuidModel):
+    """A guest whose pass was refused only because of the time. The host may admit them."""
+
+    guest_pass = models.ForeignKey(Pass, models.CASCADE, related_name="arrivals")
+    entrance = models.ForeignKey(Entrance, models.CASCADE, related_name="+")
+    host = models.ForeignKey(Membership, models.CASCADE, related_name="+")
+    reason = models.CharField(max_length=40)
+    at = models.DateTimeField(default=timezone.now)
+    expires_at = models.DateTimeField()
+    is_admitted = models.BooleanField(default=False)
+
+
+class FailedPinEntry(UuidModel):
+    """A keypad entry that matched no live PIN. The typed digits are not stored."""
+
+    property = models.ForeignKey(Property, models.CASCADE, related_name="+", db_index=False)
+    # Set if the digits are those of a PIN that has ended.
+    ended_pass = models.ForeignKey(Pass, models.SET_NULL, null=True, related_name="+")
+    at = models.DateTimeField(default=timezone.now)
+    # The end of the 30-minute window that counts this entry. Null unless the unit was required.
+    window_ends_at = models.DateTimeField(null=True)
+
+    class Meta:
+        indexes = [models.Index(fields=["property", "at"], name="failed_pin_entry_recent")]
+
+
+class KeypadAlert(UuidModel):
+    """A period in which the property's keypads also ask for the unit."""
+
+    property = models.ForeignKey(Property, models.CASCADE, related_name="keypad_alerts")
+    # Where the entry that started the alert was made.
+    entrance = models.ForeignKey(Entrance, models.SET_NULL, null=True, related_name="+")
+    failure_count = models.PositiveSmallIntegerField("wrong PINs")
+    started_at = models.DateTimeField(default=timezone.now)
+    ends_at = models.DateTimeField()
+
+    def __str__(self) -> str:
+        return f"Keypad alert at {self.property}"
