@@ -580,6 +580,64 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /api/v1/guest-arrivals:
+    get:
+      operationId: guest_arrivals_list
+      description: Lists the early or late guests whom the user can still admit.
+      tags:
+      - guest-arrivals
+      security:
+      - phoneToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/GuestArrival'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/guest-arrivals/{id}/admit:
+    post:
+      operationId: guest_arrivals_admit_create
+      description: The host's own unlock of the entrance where the guest waits.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A repeated request with the same key returns the first request's
+          result.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - guest-arrivals
+      security:
+      - phoneToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UnlockEvent'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /api/v1/history:
     get:
       operationId: history_list
@@ -1175,6 +1233,197 @@ paths:
                 type: array
                 items:
                   $ref: '#/components/schemas/DirectoryUnit'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/panel/entries:
+    post:
+      operationId: panel_entries_create
+      description: Presents a QR code or a PIN at the panel's entrance. Responds within
+        8 s.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A repeated request with the same key returns the first request's
+          result.
+      tags:
+      - panel
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewPanelEntryRequest'
+        required: true
+      security:
+      - panelToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PanelEntry'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/passes:
+    get:
+      operationId: passes_list
+      description: Lists the unit's live passes and its 50 latest past ones.
+      parameters:
+      - in: query
+        name: membershipId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - passes
+      security:
+      - phoneToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Pass'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: passes_create
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A repeated request with the same key returns the first request's
+          result.
+      tags:
+      - passes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewPassRequest'
+        required: true
+      security:
+      - phoneToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Pass'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/passes/{id}:
+    get:
+      operationId: passes_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - passes
+      security:
+      - phoneToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Pass'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/passes/{id}/revoke:
+    post:
+      operationId: passes_revoke_create
+      description: For the creator and the holder. An expired or revoked pass stays
+        as it is.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - passes
+      security:
+      - phoneToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Pass'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /api/v1/passes/delivery:
+    post:
+      operationId: passes_delivery_create
+      description: Creates a PIN for one visit today. It opens each entrance once
+        within 10 minutes.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A repeated request with the same key returns the first request's
+          result.
+      tags:
+      - passes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewDeliveryPassRequest'
+        required: true
+      security:
+      - phoneToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Pass'
           description: ''
         default:
           description: Error
@@ -2252,6 +2501,84 @@ components:
           format: uuid
       required:
       - unitId
+    NewDeliveryPassRequest:
+      type: object
+      properties:
+        membershipId:
+          type: string
+          format: uuid
+        label:
+          type: string
+          minLength: 1
+          maxLength: 40
+        entranceIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: The default is every keypad entrance of the grant.
+          minItems: 1
+      required:
+      - label
+      - membershipId
+    NewPanelEntryRequest:
+      type: object
+      properties:
+        kind:
+          $ref: '#/components/schemas/PassKind'
+        code:
+          type: string
+          minLength: 1
+          description: A QR code holds 4,296 characters.
+          maxLength: 4296
+        unitId:
+          type: string
+          format: uuid
+          description: Answers pin_unit_required.
+      required:
+      - code
+      - kind
+    NewPassRequest:
+      type: object
+      properties:
+        membershipId:
+          type: string
+          format: uuid
+        label:
+          type: string
+          minLength: 1
+          maxLength: 40
+        entranceIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          minItems: 1
+        kind:
+          $ref: '#/components/schemas/PassKind'
+        validFrom:
+          type: string
+          format: date-time
+        validTo:
+          type: string
+          format: date-time
+        maxUses:
+          type:
+          - integer
+          - 'null'
+          maximum: 50
+          minimum: 1
+        weekly:
+          oneOf:
+          - $ref: '#/components/schemas/WeeklyWindowRequest'
+          - type: 'null'
+      required:
+      - entranceIds
+      - kind
+      - label
+      - membershipId
+      - validFrom
+      - validTo
     NewReplyRequest:
       type: object
       properties:
@@ -2378,6 +2705,32 @@ components:
       required:
       - call
       - type
+    PanelEntry:
+      type: object
+      properties:
+        result:
+          $ref: '#/components/schemas/UnlockResult'
+        messageKey:
+          oneOf:
+          - $ref: '#/components/schemas/ErrorCode'
+          - $ref: '#/components/schemas/Null'
+        hostNotified:
+          type: boolean
+        opensAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        retryAfterSeconds:
+          type:
+          - integer
+          - 'null'
+      required:
+      - hostNotified
+      - messageKey
+      - opensAt
+      - result
+      - retryAfterSeconds
     PanelInfo:
       type: object
       properties:
@@ -2406,10 +2759,136 @@ components:
       - hasKeypad
       - propertyName
       - timezone
+    Pass:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdBy:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        createdByName:
+          type: string
+          readOnly: true
+        propertyId:
+          type: string
+          format: uuid
+        propertyName:
+          type: string
+        timezone:
+          type: string
+        unitId:
+          type: string
+          format: uuid
+        unitName:
+          type: string
+        label:
+          type: string
+        kind:
+          $ref: '#/components/schemas/PassKind'
+        code:
+          type: string
+          description: The six digits, or the text of the QR code.
+        entranceIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          readOnly: true
+        entranceNames:
+          type: array
+          items:
+            type: string
+          readOnly: true
+        validFrom:
+          type: string
+          format: date-time
+        validTo:
+          type: string
+          format: date-time
+        maxUses:
+          type:
+          - integer
+          - 'null'
+        uses:
+          type: integer
+        status:
+          $ref: '#/components/schemas/PassStatus'
+        weekly:
+          oneOf:
+          - $ref: '#/components/schemas/WeeklyWindow'
+          - type: 'null'
+        isDelivery:
+          type: boolean
+        walletSaved:
+          type: boolean
+        canRevoke:
+          type: boolean
+          readOnly: true
+        guestUrl:
+          type: string
+          readOnly: true
+        qrImageUrl:
+          type:
+          - string
+          - 'null'
+          readOnly: true
+        appleWalletUrl:
+          type:
+          - string
+          - 'null'
+          readOnly: true
+        googleWalletUrl:
+          type:
+          - string
+          - 'null'
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - appleWalletUrl
+      - canRevoke
+      - code
+      - createdAt
+      - createdBy
+      - createdByName
+      - entranceIds
+      - entranceNames
+      - googleWalletUrl
+      - guestUrl
+      - id
+      - isDelivery
+      - kind
+      - label
+      - maxUses
+      - propertyId
+      - propertyName
+      - qrImageUrl
+      - status
+      - timezone
+      - unitId
+      - unitName
+      - uses
+      - validFrom
+      - validTo
+      - walletSaved
+      - weekly
     PassKind:
       enum:
       - pass
       - pin
+      type: string
+    PassStatus:
+      enum:
+      - scheduled
+      - active
+      - expired
+      - revoked
+      - used_up
       type: string
     PasswordRequest:
       type: object
@@ -2753,6 +3232,50 @@ components:
       - will_return
       - please_call
       type: string
+    WeeklyWindow:
+      type: object
+      properties:
+        days:
+          type: array
+          items:
+            type: integer
+            maximum: 7
+            minimum: 1
+          description: The ISO weekdays on which the window starts. Monday is 1.
+          maxItems: 7
+          minItems: 1
+        startTime:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+        endTime:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+      required:
+      - days
+      - endTime
+      - startTime
+    WeeklyWindowRequest:
+      type: object
+      properties:
+        days:
+          type: array
+          items:
+            type: integer
+            maximum: 7
+            minimum: 1
+          description: The ISO weekdays on which the window starts. Monday is 1.
+          maxItems: 7
+          minItems: 1
+        startTime:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+        endTime:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+      required:
+      - days
+      - endTime
+      - startTime
   securitySchemes:
     gatewayToken:
       type: http
