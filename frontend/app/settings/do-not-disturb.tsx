@@ -1,0 +1,1 @@
+export { DndScreen as default } from '../../components/settings/DndScreen';

@@ -1,0 +1,103 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactElement, useState } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { useSetPassword } from '../../queries/account';
+import { useMe } from '../../queries/me';
+import { reportSuccess } from '../../services/feedback';
+import { Button, IconButton, Row, Sheet, Text, TextField } from '../ui';
+import { SettingIcon } from './Section';
+import { newPasswordFormSchema, PASSWORD_LENGTH } from './settingsSchemas';
+
+export function PasswordRow(): ReactElement {
+  const { t } = useTranslation(['settings', 'auth', 'common']);
+  const getErrorMessage = useErrorMessage();
+  const isOffline = useIsOffline();
+  const title = t(useMe().data?.hasPassword ? 'password.change' : 'password.set');
+  const setPassword = useSetPassword();
+  const [isEditing, setIsEditing] = useState(false);
+  const [isPasswordShown, setIsPasswordShown] = useState(false);
+  const { control, handleSubmit, reset } = useForm({
+    resolver: zodResolver(newPasswordFormSchema),
+    defaultValues: { password: '' },
+  });
+  const saveError = setPassword.error ? getErrorMessage(setPassword.error) : undefined;
+
+  const savePassword = handleSubmit(({ password }) =>
+    setPassword.mutate(password, {
+      onSuccess: () => {
+        setIsEditing(false);
+        reset();
+        reportSuccess(t('password.saved'));
+      },
+    }),
+  );
+
+  function resetSheet(): void {
+    setPassword.reset();
+    setIsPasswordShown(false);
+  }
+
+  return (
+    <>
+      <Row
+        title={title}
+        leading={<SettingIcon icon="key-outline" />}
+        hasChevron
+        isDisabled={isOffline}
+        onPress={() => setIsEditing(true)}
+      />
+      <Sheet
+        isVisible={isEditing}
+        title={title}
+        onClose={() => setIsEditing(false)}
+        onHidden={resetSheet}
+      >
+        <Text color="textSecondary">{t('password.description')}</Text>
+        <Controller
+          control={control}
+          name="password"
+          render={({ field: { ref, value, onChange }, fieldState }) => (
+            <TextField
+              ref={ref}
+              label={t('password.label')}
+              hint={t('password.hint', PASSWORD_LENGTH)}
+              value={value}
+              onChangeText={onChange}
+              error={fieldState.invalid ? t('password.invalidLength', PASSWORD_LENGTH) : saveError}
+              icon="key-outline"
+              autoFocus
+              secureTextEntry={!isPasswordShown}
+              autoComplete="new-password"
+              passwordRules={`minlength: ${PASSWORD_LENGTH.minLength};`}
+              autoCapitalize="none"
+              autoCorrect={false}
+              enterKeyHint="done"
+              onSubmitEditing={() => savePassword()}
+              trailing={
+                <IconButton
+                  variant="plain"
+                  icon={isPasswordShown ? 'eye-off-outline' : 'eye-outline'}
+                  accessibilityLabel={t(
+                    isPasswordShown ? 'auth:password.hide' : 'auth:password.show',
+                  )}
+                  onPress={() => setIsPasswordShown(!isPasswordShown)}
+                />
+              }
+            />
+          )}
+        />
+        <Button
+          label={t('common:actions.save')}
+          variant="solid"
+          size="large"
+          isLoading={setPassword.isPending}
+          onPress={savePassword}
+        />
+      </Sheet>
+    </>
+  );
+}
