@@ -6,10 +6,9 @@ from calls.pushes import build_ring_pushes
 from calls.services import enforce_deadline, list_calls, list_live_calls
 from push.delivery import send_pushes
 from push.models import Device
-from push.tasks import PUSH_QUEUE
 
 
-@shared_task(queue=PUSH_QUEUE, expires=RING_DURATION.total_seconds())
+@shared_task(expires=RING_DURATION.total_seconds())
 def send_ring_pushes(call_id: str, token: str | None = None, attempt_index: int = 0) -> None:
     """Pushes to the phones that should still ring. A retry gives the one `token` that failed."""
     call = list_calls().filter(id=call_id, status=CallStatus.RINGING).first()

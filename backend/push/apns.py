@@ -67,7 +67,7 @@ class ApnsSender:
         self.issued_at = int(time.time())
         self.provider_token = jwt.encode(
             {"iss": settings.APPLE_TEAM_ID, "iat": self.issued_at},
-            settings.APNS_PRIVATE_KEY,
+            jwt.Key.load(settings.APNS_PRIVATE_KEY, "ES256"),
             algorithm="ES256",
             headers={"kid": settings.APNS_KEY_ID},
         )

@@ -35,6 +35,7 @@ class FcmSender:
     def __init__(self, client: httpx.AsyncClient) -> None:
         self.client = client
         self.account = settings.FCM_SERVICE_ACCOUNT
+        self.private_key = jwt.Key.load(self.account["private_key"], "RS256")
         self.access_token = ""
         self.renewal_time = 0.0
         self.token_lock = asyncio.Lock()
@@ -50,7 +51,7 @@ class FcmSender:
         }
         form = {
             "grant_type": "urn:ietf:params:oauth:grant-type:jwt-bearer",
-            "assertion": jwt.encode(claims, self.account["private_key"], algorithm="RS256"),
+            "assertion": jwt.encode(claims, self.private_key, algorithm="RS256"),
         }
         response = await self.client.post(self.account["token_uri"], data=form)
         grant = response.raise_for_status().json()

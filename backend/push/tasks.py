@@ -7,10 +7,8 @@ from push.delivery import send_pushes
 from push.messages import Push
 from push.models import Device
 
-PUSH_QUEUE = "push"
 
-
-@shared_task(queue=PUSH_QUEUE)
+@shared_task
 def deliver_pushes(push_fields: list[dict[str, Any]], attempt_index: int = 0) -> None:
     pushes = [Push(**fields) for fields in push_fields]
     devices = Device.objects.filter(id__in=[push.device_id for push in pushes])

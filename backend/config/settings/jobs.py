@@ -11,12 +11,19 @@ CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 CELERY_TASK_PUBLISH_RETRY_POLICY = {"max_retries": 1, "interval_start": 0}
 CELERY_BROKER_TRANSPORT_OPTIONS = {"socket_connect_timeout": 2, "socket_timeout": 15}
 
+# Pushes have their own queue, so that no mail or job delays a ring.
+CELERY_TASK_ROUTES = {
+    "calls.tasks.send_ring_pushes": {"queue": "push"},
+    "push.tasks.deliver_pushes": {"queue": "push"},
+}
+
 _INTERVAL_SECONDS_BY_TASK = {
     "calls.tasks.finalize_overdue_calls": 5,
     "entrances.tasks.finalize_overdue_unlocks": 5,
     "entrances.tasks.announce_offline_entrances": 5,
     "console.tasks.send_entrance_alerts": 60,
     "privacy.tasks.complete_deletion_requests": 300,
+    "console.tasks.clear_expired_sessions": 3600,
     "passes.tasks.release_pin_codes": 3600,
     "privacy.tasks.purge_expired_history": 3600,
 }
