@@ -63,3 +63,9 @@ def format_weekly_window(guest_pass: Pass) -> str:
     if window.end_time < window.start_time:
         return _("%(days)s · %(start)s to %(end)s the next day") % values
     return _("%(days)s · %(start)s to %(end)s") % values
+
+
+def format_instruction(guest_pass: Pass) -> str:
+    if guest_pass.kind == PassKind.PIN:
+        return _("Type this PIN on the entrance panel.")
+    return _("Show this code to the entrance panel's camera.")
