@@ -26,11 +26,13 @@ function createExpoSpec(project: string, apiUrl: string, args: string[]): Proces
 }
 
 function createViteSpec(apiUrl: string, args: string[]): ProcessSpec {
+  const commonArgs = ['--config', 'dev/stack/panel.vite.config.mts', '--logLevel', 'warn'];
+  const cacheDirectory = resolveFromRoot('node_modules/.vite', `panel-${new URL(apiUrl).port}`);
   return {
     name: 'panel',
     command: process.execPath,
-    args: [resolveFromRoot('node_modules/vite/bin/vite.js'), ...args, '--logLevel', 'warn'],
-    env: { LINTEL_API_URL: apiUrl },
+    args: [resolveFromRoot('node_modules/vite/bin/vite.js'), ...args, ...commonArgs],
+    env: { LINTEL_API_URL: apiUrl, LINTEL_VITE_CACHE_DIRECTORY: cacheDirectory },
   };
 }
 
