@@ -76,7 +76,15 @@ function BrowserVideoView({ track, fit }: VideoViewProps): ReactElement {
   );
 }
 
+/** expo-audio's web player drops the promise of `play()`, which autoplay rules and `pause()` reject. */
+function ignoreRingtoneRejection(event: PromiseRejectionEvent): void {
+  if (!(event.reason instanceof DOMException && event.reason.message.includes('play()'))) return;
+  event.preventDefault();
+  event.stopImmediatePropagation();
+}
+
 export function createBrowserMediaEngine(): MediaEngine {
+  window.addEventListener('unhandledrejection', ignoreRingtoneRejection, { capture: true });
   const permission = createFakePermission(
     'microphone',
     globalThis.lintelFakeMedia?.microphonePermission,

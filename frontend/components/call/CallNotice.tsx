@@ -50,7 +50,7 @@ const styles = StyleSheet.create({
   },
   content: {
     flexGrow: 100,
-    flexBasis: 200,
+    flexBasis: 130,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,

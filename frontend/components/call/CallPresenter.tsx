@@ -1,10 +1,10 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, useEffect } from 'react';
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { type ReactElement, useDeferredValue, useEffect } from 'react';
+import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 
 import { dismissEnding, silenceRingtone } from '../../services/call/callActions';
-import { useCallStore, useIsCallVisible } from '../../stores/call';
+import { selectAudioVideo, useCallStore, useIsCallVisible } from '../../stores/call';
 import { ThemeProvider, useTheme } from '../../theme';
 import { EndingScreen } from './EndingScreen';
 import { LiveCallScreen } from './LiveCallScreen';
@@ -19,13 +19,14 @@ function handleBackPress(): boolean {
 
 function CallOverlay(): ReactElement {
   const { colors } = useTheme();
-  const calls = useCallStore((store) => store.calls);
-  const ending = useCallStore((store) => store.ending);
-  const [call, waitingCall] = calls;
+  // Deferred, or rendering the in-call screen would precede the accept request and delay the video.
+  const store = useDeferredValue(useCallStore());
+  const [call, waitingCall] = store.calls;
 
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   useEffect(() => {
     Keyboard.dismiss();
+    if (Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', handleBackPress);
     return () => subscription.remove();
   }, []);
@@ -37,8 +38,15 @@ function CallOverlay(): ReactElement {
       testID="call-screen"
     >
       <StatusBar style="light" />
-      {call && <LiveCallScreen key={call.callId} call={call} waitingCall={waitingCall} />}
-      {ending && <EndingScreen ending={ending} />}
+      {call && (
+        <LiveCallScreen
+          key={call.callId}
+          call={call}
+          audioVideo={selectAudioVideo(store, call.callId)}
+          waitingCall={waitingCall}
+        />
+      )}
+      {store.ending && <EndingScreen ending={store.ending} />}
     </View>
   );
 }

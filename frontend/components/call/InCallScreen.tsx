@@ -79,6 +79,7 @@ export function InCallScreen({
       </View>
 
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        {notices}
         {videoFit ? (
           <View style={styles.videoArea}>
             <IconButton
@@ -102,7 +103,6 @@ export function InCallScreen({
             )}
           </View>
         )}
-        {notices}
         <MediaNotice call={call} audioVideo={audioVideo} />
         {call.phase === 'active' && <TimeLimitNotice deadlineMs={call.deadlineMs} />}
       </ScrollView>

@@ -1,10 +1,10 @@
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { silenceRingtone } from '../../services/call/callActions';
 import type { LiveCall } from '../../services/call/callTypes';
 import type { VideoViewProps } from '../../services/media/mediaEngine';
-import { selectAudioVideo, useCallStore } from '../../stores/call';
+import type { CallAudioVideo } from '../../stores/call';
 import { CallBackdrop } from './CallBackdrop';
 import { CallNotice } from './CallNotice';
 import { InCallScreen } from './InCallScreen';
@@ -14,18 +14,30 @@ import { ReplySheet } from './ReplySheet';
 import { useSnapshot } from './useSnapshot';
 import { WaitingCallCard } from './WaitingCallCard';
 
+const SENT_REPLY_DURATION_MS = 10_000;
+
 interface LiveCallScreenProps {
   call: LiveCall;
+  audioVideo: CallAudioVideo;
   waitingCall: LiveCall | undefined;
 }
 
-export function LiveCallScreen({ call, waitingCall }: LiveCallScreenProps): ReactElement {
+export const LiveCallScreen = memo(function LiveCallScreen({
+  call,
+  audioVideo,
+  waitingCall,
+}: LiveCallScreenProps): ReactElement {
   const { t } = useTranslation('call');
-  const audioVideo = useCallStore((store) => selectAudioVideo(store, call.callId));
   const snapshot = useSnapshot(call);
   const [fit, setFit] = useState<VideoViewProps['fit']>('cover');
   const [isReplying, setIsReplying] = useState(false);
   const [sentReply, setSentReply] = useState<string | null>(null);
+
+  useEffect(() => {
+    if (sentReply === null) return;
+    const timer = setTimeout(() => setSentReply(null), SENT_REPLY_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [sentReply]);
 
   const { videoTrack, status } = audioVideo;
   // A frozen frame must never pass for the live picture.
@@ -80,4 +92,4 @@ export function LiveCallScreen({ call, waitingCall }: LiveCallScreenProps): Reac
       />
     </>
   );
-}
+});

@@ -39,8 +39,8 @@ export default {
   notices: {
     videoFailed: "Video and sound couldn't connect. You can still unlock or reply.",
     voiceFailed: "Sound couldn't connect. You can still unlock or reply.",
-    microphoneDenied: 'Your microphone is off. You can still unlock or reply.',
-    microphoneUnavailable: 'Your microphone is busy. You can still unlock or reply.',
+    microphoneDenied: 'Your microphone is off',
+    microphoneUnavailable: 'Your microphone is busy',
     enableMicrophone: 'Turn on',
     retryMicrophone: 'Try again',
     timeLimit: 'This call ends in {{time}}',

@@ -41,8 +41,8 @@ const call: typeof en = {
   notices: {
     videoFailed: 'No se pudo conectar el video ni el sonido. Aún puedes abrir o responder.',
     voiceFailed: 'No se pudo conectar el sonido. Aún puedes abrir o responder.',
-    microphoneDenied: 'Tu micrófono está desactivado. Aún puedes abrir o responder.',
-    microphoneUnavailable: 'Tu micrófono está ocupado. Aún puedes abrir o responder.',
+    microphoneDenied: 'Tu micrófono está desactivado',
+    microphoneUnavailable: 'Tu micrófono está ocupado',
     enableMicrophone: 'Activar',
     retryMicrophone: 'Reintentar',
     timeLimit: 'La llamada termina en {{time}}',

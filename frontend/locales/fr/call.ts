@@ -41,8 +41,8 @@ const call: typeof en = {
   notices: {
     videoFailed: 'La vidéo et le son sont indisponibles. Vous pouvez toujours ouvrir ou écrire.',
     voiceFailed: 'Le son est indisponible. Vous pouvez toujours ouvrir ou écrire.',
-    microphoneDenied: 'Votre micro est désactivé. Vous pouvez toujours ouvrir ou écrire.',
-    microphoneUnavailable: 'Votre micro est occupé. Vous pouvez toujours ouvrir ou écrire.',
+    microphoneDenied: 'Votre micro est désactivé',
+    microphoneUnavailable: 'Votre micro est occupé',
     enableMicrophone: 'Activer',
     retryMicrophone: 'Réessayer',
     timeLimit: 'L’appel se termine dans {{time}}',

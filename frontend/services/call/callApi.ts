@@ -2,7 +2,7 @@ import { ApiError, type Schemas, unwrapResponse } from '@lintel/api-client';
 import { randomUUID } from 'expo-crypto';
 
 import { getApi } from '../api';
-import { waitForEventStream } from '../liveEvents';
+import { reconnectEventStream, waitForEventStream } from '../liveEvents';
 import type { MediaSignaling } from '../media/mediaSession';
 import type { CancelReason } from '../push/pushGateway';
 import { cancelReasonSchema } from '../push/pushPayload';
@@ -55,7 +55,8 @@ export function getCancelReason(error: unknown): CancelReason | null {
 export const mediaSignaling: MediaSignaling = {
   joinRoom: (room) =>
     unwrapResponse(getApi().POST('/api/v1/media/{room}/join', { params: { path: { room } } })),
-  waitUntilReady: () => waitForEventStream(),
+  waitUntilReady: waitForEventStream,
+  reconnect: reconnectEventStream,
   async sendSignal(room, body) {
     const options = { params: { path: { room } }, body };
     await unwrapResponse(getApi().POST('/api/v1/media/{room}/signals', options));

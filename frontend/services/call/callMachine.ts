@@ -9,8 +9,8 @@ import type {
   ServerCall,
 } from './callTypes';
 
-export const RING_DURATION_MS = 45_000;
-export const ACCEPT_TIMEOUT_MS = 15_000;
+const RING_DURATION_MS = 45_000;
+const ACCEPT_TIMEOUT_MS = 15_000;
 export const CALL_LIMIT_MS = 600_000;
 const MAX_ENDED_CALL_COUNT = 50;
 

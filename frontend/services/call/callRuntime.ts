@@ -5,7 +5,7 @@ import { fetchCall, getCancelReason, mediaSignaling, postAccept } from './callAp
 import type { CallEvent, CallPhase, LiveCall, ServerCall } from './callTypes';
 
 // A cancel is delivered at most once, and ringing must stop within 2 s of a lost one.
-export const POLL_INTERVALS_MS: Record<CallPhase, number> = {
+const POLL_INTERVALS_MS: Record<CallPhase, number> = {
   ringing: 1_000,
   accepting: 1_000,
   active: 5_000,

@@ -1,9 +1,9 @@
 import type { MediaEngine, MediaTrack, Microphone, PeerConfiguration } from './mediaEngine';
 import { type IncomingSignal, openPeerLink, type OutgoingSignal, type PeerLink } from './peerLink';
 
-export const ANSWER_TIMEOUT_MS = 2_000;
-export const FAILURE_TIMEOUT_MS = 6_000;
-export const DISCONNECT_TIMEOUT_MS = 3_000;
+const ANSWER_TIMEOUT_MS = 2_000;
+const FAILURE_TIMEOUT_MS = 6_000;
+const DISCONNECT_TIMEOUT_MS = 3_000;
 const ICE_TIMEOUT_MS = 10_000;
 const MAX_RETRY_DELAY_MS = 8_000;
 
@@ -26,6 +26,8 @@ export interface MediaSignaling {
   joinRoom(room: string): Promise<PeerConfiguration>;
   /** Resolves once the panel's answer can reach this phone. */
   waitUntilReady(): Promise<void>;
+  /** Replaces the connection that carries the panel's signals. */
+  reconnect(): void;
   sendSignal(room: string, signal: OutgoingSignal): Promise<void>;
   createConnectionId(): string;
 }
@@ -44,6 +46,7 @@ export class MediaSession {
   private link: PeerLink | null = null;
   private microphone: Microphone | null = null;
   private isOpeningMicrophone = false;
+  private isAwaitingAnswer = false;
   private hasWon = false;
   private isClosed = false;
   private attemptCount = 0;
@@ -113,6 +116,8 @@ export class MediaSession {
     // The delay doubles, so that a round trip above ANSWER_TIMEOUT_MS still completes.
     const delayMs = Math.min(ANSWER_TIMEOUT_MS * 2 ** this.attemptCount, MAX_RETRY_DELAY_MS);
     this.attemptCount += 1;
+    // After a change of network, a dead event stream looks connected until its heartbeat is due.
+    if (this.isAwaitingAnswer) signaling.reconnect();
     this.closeLink();
     try {
       const [configuration] = await Promise.all([
@@ -128,12 +133,16 @@ export class MediaSession {
 
   private openLink(room: string, configuration: PeerConfiguration, retryDelayMs: number): void {
     const { engine, signaling, hasCamera } = this.options;
+    this.isAwaitingAnswer = true;
     this.link = openPeerLink({
       connection: engine.createPeerConnection(configuration),
       connectionId: signaling.createConnectionId(),
       hasCamera,
       sendSignal: (signal) => signaling.sendSignal(room, signal),
-      onAnswer: () => this.scheduleRetry(room, ICE_TIMEOUT_MS),
+      onAnswer: () => {
+        this.isAwaitingAnswer = false;
+        this.scheduleRetry(room, ICE_TIMEOUT_MS);
+      },
       onVideoTrack: (videoTrack) => this.update({ videoTrack }),
       onError: () => this.handleInterruption(room, retryDelayMs),
       onStateChange: (connectionState) => {
@@ -148,6 +157,7 @@ export class MediaSession {
   }
 
   private closeLink(): void {
+    this.isAwaitingAnswer = false;
     if (!this.link) return;
     this.update({ videoTrack: null });
     this.link.close();

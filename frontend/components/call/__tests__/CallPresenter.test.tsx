@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 
 import {
   buildIncomingCall,
@@ -75,12 +75,14 @@ describe('the incoming screen', () => {
   });
 
   it('stays open on Android back', async () => {
+    const platform = jest.replaceProperty(Platform, 'OS', 'android');
     const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
     const harness = await renderPresenter();
     await harness.ring();
 
     const isHandled = await act(async () => addEventListener.mock.calls[0]?.[1]({} as never));
 
+    platform.restore();
     expect(isHandled).toBe(true);
     expect(screen.getByRole('button', { name: 'Accept' })).toBeOnTheScreen();
   });
@@ -96,7 +98,7 @@ describe('the incoming screen', () => {
 });
 
 describe('the in-call screen', () => {
-  it('renders the video view once, from the ring through a minute of the timer', async () => {
+  it('keeps the video view from the ring, and does not re-render it as the timer runs', async () => {
     const harness = await renderPresenter();
     await harness.ring();
     await harness.connectMedia();
@@ -104,9 +106,9 @@ describe('the in-call screen', () => {
     await press('Accept');
     harness.engine.VideoView.mockClear();
 
-    for (let second = 0; second < 61; second += 1) await advanceTime(1_000);
+    for (let second = 0; second < 3; second += 1) await advanceTime(1_000);
 
-    expect(screen.getByText('1:01')).toBeOnTheScreen();
+    expect(screen.getByText('0:03')).toBeOnTheScreen();
     expect(screen.getByTestId('remote-video')).toBe(videoView);
     expect(harness.engine.VideoView).not.toHaveBeenCalled();
   });

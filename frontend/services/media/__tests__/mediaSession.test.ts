@@ -9,6 +9,7 @@ function createSession({ hasCamera = true } = {}) {
   const signaling = {
     joinRoom: jest.fn().mockResolvedValue({ iceServers: [], iceTransportPolicy: 'all' }),
     waitUntilReady: jest.fn().mockResolvedValue(undefined),
+    reconnect: jest.fn(),
     sendSignal: jest.fn().mockResolvedValue(undefined),
     createConnectionId: () => `connection-${engine.connections.length}`,
   };
@@ -93,6 +94,15 @@ describe('negotiation', () => {
     await advanceTime(2_000);
 
     expect(engine.connections.map((peer) => peer.connectionState)).toEqual(['closed', 'new']);
+  });
+
+  it('reconnects the event stream when an offer gets no answer', async () => {
+    const { session, signaling } = createSession();
+
+    session.connect('room');
+    await advanceTime(2_000);
+
+    expect(signaling.reconnect).toHaveBeenCalledTimes(1);
   });
 
   it('ignores the late answer to a replaced connection', async () => {
