@@ -8,7 +8,7 @@ import { startCallController } from './services/call/startCallController';
 import { startLiveEvents } from './services/liveEvents';
 import { startPushRegistration } from './services/push/startPushRegistration';
 import { startQuickActions } from './services/quickActions/startQuickActions';
-import { restoreSession } from './services/session';
+import { restoreSession, retryUnreadableSession } from './services/session';
 import { startDataSync } from './services/startDataSync';
 import { startLocalization } from './services/startLocalization';
 
@@ -27,6 +27,8 @@ export function registerApp(services: AppServices): void {
   startCallController();
   startPushRegistration();
   startQuickActions();
+  // After the call controller, because only the first subscriber receives queued rings.
+  services.pushGateway.onIncomingCall(retryUnreadableSession);
   void restoreSession();
 
   registerRootComponent(App);

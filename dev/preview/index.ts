@@ -3,12 +3,16 @@ import '@expo/metro-runtime';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { registerApp } from '../../frontend/registerApp';
+import { selectFakeServer } from '../fake-server/selectFakeServer';
 import { createFakePushGateway } from '../fakes/fakePushGateway';
 import { createFakeQuickActions } from '../fakes/fakeQuickActions';
 import { createBrowserConnectivity } from './browserConnectivity';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { createBrowserLocationProvider } from './browserLocationProvider';
 import { createBrowserMediaEngine } from './media/browserMediaEngine';
+
+// A page needs a landmark, which a phone screen does not have.
+document.getElementById('root')?.setAttribute('role', 'main');
 
 registerApp({
   apiUrl: process.env.EXPO_PUBLIC_API_URL || window.location.origin,
@@ -22,4 +26,5 @@ registerApp({
   quickActions: createFakeQuickActions(),
   DateTimePicker: BrowserDateTimePicker,
   openSystemSettings: async () => window.alert('On a phone, this opens the system settings.'),
+  ...selectFakeServer(window.location.search),
 });

@@ -1,8 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { type Credentials, requestSignInCode, signIn, signOut } from '../services/auth';
-import { getErrorMessage } from '../services/errorMessage';
-import { showToast } from '../stores/toast';
+import { reportFailure } from '../services/feedback';
 
 export function useRequestCode(): UseMutationResult<void, Error, string> {
   return useMutation({ mutationFn: requestSignInCode });
@@ -16,6 +15,6 @@ export function useSignIn(): UseMutationResult<void, Error, Credentials> {
 export function useSignOut(): UseMutationResult<void, Error, void> {
   return useMutation({
     mutationFn: signOut,
-    onError: (error) => showToast({ message: getErrorMessage(error), tone: 'danger' }),
+    onError: reportFailure,
   });
 }

@@ -8,9 +8,8 @@ import {
 } from '@tanstack/react-query';
 
 import { getApi } from '../services/api';
-import { getErrorMessage } from '../services/errorMessage';
+import { reportFailure } from '../services/feedback';
 import { selectMembership } from '../stores/preferences';
-import { showToast } from '../stores/toast';
 import { entrancesQuery } from './entrances';
 import { queryClient } from './queryClient';
 
@@ -57,7 +56,7 @@ export function useAcceptInvitation(): UseMutationResult<Membership, Error, stri
       patchCachedMembership(membership.id, membership);
     },
     onError: (error) => {
-      showToast({ message: getErrorMessage(error), tone: 'danger' });
+      reportFailure(error);
       void queryClient.invalidateQueries(membershipsQuery);
     },
   });

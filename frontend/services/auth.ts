@@ -27,6 +27,8 @@ export async function signIn(credentials: Credentials): Promise<void> {
       },
     }),
   );
+  // A response that arrived after the previous sign-out must not reach this account.
+  queryClient.removeQueries();
   queryClient.setQueryData(meQuery.queryKey, user);
   setLanguage(user.locale);
   await beginSession({ token, userId: user.id });

@@ -1,4 +1,4 @@
-import type { Schemas } from '@lintel/api-client';
+import { isUnitNumber, type Schemas } from '@lintel/api-client';
 import { TZDate, tzOffset } from '@date-fns/tz';
 import type { Locale } from 'date-fns';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
@@ -83,6 +83,6 @@ export function createFormatters({
       const relativeDay = RELATIVE_DAYS[dayOffset];
       return relativeDay ? t(relativeDay) : formatPattern(date, patterns.weekdayDate);
     },
-    formatUnit: (name) => (/\p{L}{3}/u.test(name) ? name : t('unit', { name })),
+    formatUnit: (name) => (isUnitNumber(name) ? t('unit', { name }) : name),
   };
 }

@@ -4,11 +4,10 @@ import { randomUUID } from 'expo-crypto';
 import { queryClient } from '../queries/queryClient';
 import { setServerReachable } from '../stores/connection';
 import { recordEntranceUse } from '../stores/entranceUsage';
-import { showToast } from '../stores/toast';
 import { setUnlockStatus, useUnlockStore } from '../stores/unlocks';
 import { getApi } from './api';
 import type { EntranceAccess } from './entranceAccess';
-import { getErrorMessage } from './errorMessage';
+import { reportFailure } from './feedback';
 import { playHaptic } from './haptics';
 import { getUnlockFailure } from './unlockFailure';
 
@@ -41,8 +40,7 @@ export async function openEntrance(access: EntranceAccess): Promise<boolean> {
 
   if (failure) {
     setUnlockStatus(entranceId, 'idle');
-    playHaptic('error');
-    showToast({ message: getErrorMessage(failure), tone: 'danger' });
+    reportFailure(failure);
     return false;
   }
   setUnlockStatus(entranceId, 'opened');

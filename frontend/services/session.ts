@@ -31,6 +31,11 @@ export async function restoreSession(): Promise<void> {
   }
 }
 
+/** The keychain can become readable later, for example after the phone's first unlock. */
+export function retryUnreadableSession(): void {
+  if (useSessionStore.getState().status === 'unreadable') void restoreSession();
+}
+
 export async function beginSession(session: Session): Promise<void> {
   await getServices().tokenStore.setItem(SESSION_KEY, JSON.stringify(session));
   await activateSession(session);

@@ -13,7 +13,7 @@ import {
   reconnectStaleEventStream,
   subscribeToEvents,
 } from './liveEvents';
-import { restoreSession } from './session';
+import { retryUnreadableSession } from './session';
 
 function applyEvent(event: StreamEvent): void {
   setServerReachable(true);
@@ -56,7 +56,7 @@ function handleAppStateChange(appState: AppStateStatus): void {
   focusManager.setFocused(appState === 'active');
   if (appState !== 'active') return;
   reconnectStaleEventStream();
-  if (useSessionStore.getState().status === 'unreadable') void restoreSession();
+  retryUnreadableSession();
 }
 
 /** Keeps the query cache and the offline state current. Returns the function that stops it. */

@@ -2,8 +2,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useRequestCode } from '../../queries/auth';
-import { getErrorMessage } from '../../services/errorMessage';
-import { showToast } from '../../stores/toast';
+import { reportFailure, reportSuccess } from '../../services/feedback';
 import { Button } from '../ui';
 
 export const RESEND_DELAY_SECONDS = 30;
@@ -29,9 +28,9 @@ export function ResendButton({ email }: { email: string }): ReactElement {
     requestCode.mutate(email, {
       onSuccess: () => {
         setRemainingSeconds(RESEND_DELAY_SECONDS);
-        showToast({ message: t('code.resent'), tone: 'success' });
+        reportSuccess(t('code.resent'));
       },
-      onError: (error) => showToast({ message: getErrorMessage(error), tone: 'danger' }),
+      onError: reportFailure,
     });
   }
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useArrival } from '../../hooks/useArrival';
 import { useCurrentMembership } from '../../hooks/useCurrentMembership';
-import { LARGE_CONTROL_HEIGHT, radius, space } from '../../theme';
+import { LARGE_CONTROL_HEIGHT, radius, space, useTheme } from '../../theme';
 import { ENTRANCE_ICONS } from '../entrances/entranceIcons';
 import { Card, GradientCard, IconTile, StatusPill, Text } from '../ui';
 import { OpenButton } from './OpenButton';
@@ -18,6 +18,7 @@ function roundDistance(meters: number): number {
 /** Has the same height near and away, so that a position update never moves the buttons below. */
 export function ArrivalCard(): ReactElement {
   const { t } = useTranslation('home');
+  const { colors } = useTheme();
   const arrival = useArrival();
   const currentPropertyId = useCurrentMembership()?.propertyId;
 
@@ -31,10 +32,12 @@ export function ArrivalCard(): ReactElement {
               {t('arrival.awayTitle')}
             </Text>
           </View>
+          <IconTile icon="location-outline" tone="neutral" size={LARGE_CONTROL_HEIGHT} />
         </View>
-        <View style={styles.hint}>
+        <View style={[styles.hint, { borderColor: colors.border }]}>
           <Text
             variant="detail"
+            align="center"
             color="textSecondary"
             numberOfLines={2}
             maxFontSizeMultiplier={1.3}
@@ -77,5 +80,12 @@ const styles = StyleSheet.create({
   awayCard: { borderRadius: radius.hero },
   heading: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   names: { flex: 1, alignItems: 'flex-start', gap: space.sm },
-  hint: { height: LARGE_CONTROL_HEIGHT, justifyContent: 'center' },
+  hint: {
+    height: LARGE_CONTROL_HEIGHT,
+    justifyContent: 'center',
+    borderRadius: radius.buttonLarge,
+    borderStyle: 'dashed',
+    borderWidth: 1,
+    paddingHorizontal: space.md,
+  },
 });

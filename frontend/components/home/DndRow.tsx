@@ -5,8 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useUpdateDnd } from '../../queries/dnd';
-import { getErrorMessage } from '../../services/errorMessage';
-import { showToast } from '../../stores/toast';
+import { reportFailure } from '../../services/feedback';
 import { IconTile, RowGroup, SwitchRow } from '../ui';
 
 interface DndRowProps {
@@ -31,10 +30,7 @@ export function DndRow({ dnd, timeZone }: DndRowProps): ReactElement {
   }
 
   function setEnabled(enabled: boolean): void {
-    updateDnd.mutate(
-      { ...dnd, enabled },
-      { onError: (error) => showToast({ message: getErrorMessage(error), tone: 'danger' }) },
-    );
+    updateDnd.mutate({ ...dnd, enabled }, { onError: reportFailure });
   }
 
   return (

@@ -3,8 +3,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDeclineInvitation } from '../../queries/memberships';
-import { getErrorMessage } from '../../services/errorMessage';
-import { showToast } from '../../stores/toast';
+import { reportFailure } from '../../services/feedback';
 import { Intro } from '../auth/Intro';
 import { Dialog, OfflineBanner, Screen } from '../ui';
 import { InvitationCard } from './InvitationCard';
@@ -28,7 +27,7 @@ export function InvitationsScreen({
   function confirmDecline(): void {
     if (!declinedInvitation) return;
     decline.mutate(declinedInvitation.id, {
-      onError: (error) => showToast({ message: getErrorMessage(error), tone: 'danger' }),
+      onError: reportFailure,
       onSettled: () => setIsConfirming(false),
     });
   }

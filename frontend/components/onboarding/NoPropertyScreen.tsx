@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useSignOut } from '../../queries/auth';
 import { useMe } from '../../queries/me';
 import { useMemberships } from '../../queries/memberships';
-import { getErrorMessage } from '../../services/errorMessage';
+import { reportFailure } from '../../services/feedback';
 import { showToast } from '../../stores/toast';
 import { Button, EmptyState, OfflineBanner, Screen } from '../ui';
 import { BrandHeader } from './BrandHeader';
@@ -17,7 +17,7 @@ export function NoPropertyScreen(): ReactElement {
 
   async function checkAgain(): Promise<void> {
     const { data, error } = await refetch();
-    if (error) showToast({ message: getErrorMessage(error), tone: 'danger' });
+    if (error) reportFailure(error);
     else if (data?.length === 0) showToast({ message: t('noProperty.unchanged'), tone: 'neutral' });
   }
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useActiveMemberships } from '../../hooks/useActiveMemberships';
 import { useInvitations } from '../../hooks/useInvitations';
+import { useEntrances } from '../../queries/entrances';
 import { useMemberships } from '../../queries/memberships';
 import { completeOnboarding, usePreferencesStore } from '../../stores/preferences';
 import { Button, QueryState, Screen, SkeletonRows } from '../ui';
@@ -19,6 +20,8 @@ export function OnboardingGate({ children }: { children: ReactNode }): ReactNode
   const invitations = useInvitations();
   const isOnboarded = usePreferencesStore((preferences) => preferences.isOnboarded);
   const [areInvitationsDeferred, setAreInvitationsDeferred] = useState(false);
+  // Home would otherwise request its entrances only after the memberships have arrived.
+  useEntrances();
 
   if (!membershipsQuery.data) {
     return (

@@ -1,5 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, StyleSheet, useWindowDimensions } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Pressable,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -46,7 +52,7 @@ export function ModalFrame({
       backdropTransitionInTiming={motion.transitionMs}
       // A longer backdrop transition flashes when the modal closes.
       backdropTransitionOutTiming={1}
-      backdropColor={colors.scrim}
+      customBackdrop={<View style={[styles.container, { backgroundColor: colors.scrim }]} />}
       backdropOpacity={1}
       deviceWidth={width}
       deviceHeight={height}

@@ -20,8 +20,8 @@ export default {
     nearby: 'Nearby · {{meters}} m',
     open: 'Open nearby entrance: {{name}}',
     away: 'Arrival shortcut',
-    awayTitle: 'No entrance nearby',
-    awayMessage: 'The nearest one appears here as you arrive.',
+    awayTitle: 'Nothing nearby',
+    awayMessage: 'The nearest entrance appears here as you arrive.',
   },
   dnd: {
     title: 'Do Not Disturb',

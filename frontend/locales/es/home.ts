@@ -22,8 +22,8 @@ export default {
     nearby: 'Cerca · {{meters}} m',
     open: 'Abrir la entrada cercana: {{name}}',
     away: 'Acceso al llegar',
-    awayTitle: 'Ninguna entrada cerca',
-    awayMessage: 'La más cercana aparecerá aquí cuando llegues.',
+    awayTitle: 'Nada cerca',
+    awayMessage: 'La entrada más cercana aparecerá aquí cuando llegues.',
   },
   dnd: {
     title: 'No molestar',

@@ -2,7 +2,10 @@ import auth from './auth';
 import call from './call';
 import common from './common';
 import errors from './errors';
+import history from './history';
 import home from './home';
+import household from './household';
 import ringTest from './ringTest';
+import settings from './settings';
 
-export default { auth, call, common, errors, home, ringTest };
+export default { auth, call, common, errors, history, home, household, ringTest, settings };

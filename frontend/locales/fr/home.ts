@@ -22,8 +22,8 @@ export default {
     nearby: 'À proximité · {{meters}} m',
     open: 'Ouvrir l’entrée à proximité\u00a0: {{name}}',
     away: 'Raccourci d’arrivée',
-    awayTitle: 'Aucune entrée à proximité',
-    awayMessage: 'La plus proche s’affichera ici à votre arrivée.',
+    awayTitle: 'Rien à proximité',
+    awayMessage: 'L’entrée la plus proche s’affichera ici à votre arrivée.',
   },
   dnd: {
     title: 'Ne pas déranger',

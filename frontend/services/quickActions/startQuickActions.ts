@@ -8,6 +8,7 @@ import { waitForSession } from '../../stores/session';
 import { showToast } from '../../stores/toast';
 import { getServices } from '../appServices';
 import { type EntranceAccess, listEntranceAccess } from '../entranceAccess';
+import { reportFailure } from '../feedback';
 import { openEntrance } from '../openEntrance';
 import type { QuickAction, QuickActionSelection } from './quickActions';
 
@@ -44,7 +45,7 @@ async function handleSelection({ entranceId, nonce }: QuickActionSelection): Pro
   rotateQuickActionNonce();
 
   const access = listAccessibleEntrances().find(({ entrance }) => entrance.id === entranceId);
-  if (!access) return showToast({ message: i18n.t('errors:not_granted'), tone: 'danger' });
+  if (!access) return reportFailure('not_granted');
   selectMembership(access.membership.id);
   if (await openEntrance(access)) {
     const message = i18n.t('home:entranceOpened', { name: access.entrance.name });

@@ -11,7 +11,7 @@ const UNLOCK_ROUTE = 'POST /api/v1/entrances/entrance-gate/unlock';
 
 async function pressOpen(name = 'Open Main gate') {
   const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
+  await act(async () => void fireEvent.press(button));
 }
 
 async function renderAndOpen(response: Routes[string]) {
