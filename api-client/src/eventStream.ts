@@ -52,9 +52,10 @@ export function openEventStream(options: EventStreamOptions): EventStream {
   }
 
   function dispatchEvent(event: StreamEvent): void {
-    // Not on `ready`: a server that drops every stream right after it must still see backoff.
-    if (event.type === 'heartbeat') failureCount = 0;
-    if (event.type === 'ready') setConnected(true);
+    if (event.type === 'ready') {
+      failureCount = 0;
+      setConnected(true);
+    }
     if (!isClosed) options.onEvent(event);
   }
 

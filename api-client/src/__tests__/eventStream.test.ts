@@ -126,3 +126,15 @@ test('the backoff delay is positive and bounded for any failure count', () => {
     { seed: 1 },
   );
 });
+
+test('a successful connection resets the backoff', async () => {
+  const { sendBytes, bodies, fetch } = await openTestStream();
+
+  for (let index = 0; index < 5; index++) {
+    await sendBytes(encodeEvent({ type: 'ready' }));
+    bodies.at(-1)?.close();
+    await jest.advanceTimersByTimeAsync(500);
+  }
+
+  expect(fetch).toHaveBeenCalledTimes(6);
+});

@@ -48,7 +48,7 @@ export function createEntryController(api: ApiClient, onOpened: () => void): Ent
       const reason = messageKey ?? DEFAULT_REASONS[result];
       return { phase: 'refused', refusal: { ...details, kind, reason } };
     } catch (error) {
-      // A QR code from elsewhere can be longer than the server accepts.
+      // A QR code from elsewhere can hold characters that the server refuses.
       const failure = getFailureCode(error);
       const reason = failure === 'validation_error' ? 'pass_unknown' : failure;
       return { phase: 'refused', refusal: { kind, reason } };
