@@ -1,0 +1,6 @@
+export const HOUR_MS = 60 * 60_000;
+export const DAY_MS = 24 * HOUR_MS;
+
+export function getTimestamp(offsetMs = 0): string {
+  return new Date(Date.now() + offsetMs).toISOString();
+}
