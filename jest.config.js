@@ -23,7 +23,7 @@ function createAppProject(displayName, platform, overrides) {
     },
     transformIgnorePatterns,
     resolver: 'react-native-worklets/jest/resolver.js',
-    setupFilesAfterEnv: ['./frontend/testing/setup.ts'].filter(require('fs').existsSync),
+    setupFilesAfterEnv: ['<rootDir>/frontend/testing/setup.ts'],
     ...overrides,
   };
 }

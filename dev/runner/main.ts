@@ -54,8 +54,8 @@ async function startServer(supervisor: Supervisor, options: DevOptions): Promise
   const backend = new Backend(supervisor, environment);
   const manifestPath = path.join(stateDirectory, 'seed.json');
 
-  await backend.runCommand('migrate', '--no-input');
-  await backend.runCommand('seed', manifestPath);
+  await backend.runCommand('migrate');
+  await backend.runCommand('seed', [manifestPath]);
   const apiOptions = { host: lanHost ? '0.0.0.0' : LOOPBACK_HOST, reload: options.shouldReload };
   backend.startBeat();
   await Promise.all([backend.startWorker(), backend.startApi(ports.api, apiOptions)]);

@@ -55,8 +55,11 @@ export class Backend {
     private readonly env: Record<string, string>,
   ) {}
 
-  runCommand(command: string, ...args: string[]): Promise<void> {
-    return this.supervisor.run(this.createSpec(command, ['manage.py', command, ...args]));
+  runCommand(command: string, args: string[] = [], input = ''): Promise<void> {
+    return this.supervisor.run({
+      ...this.createSpec(command, ['manage.py', command, ...args]),
+      input,
+    });
   }
 
   async startApi(

@@ -20,6 +20,7 @@ function createExpoSpec(project: string, apiUrl: string, args: string[]): Proces
       EXPO_PUBLIC_API_URL: apiUrl,
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
+      EXPO_NO_TYPESCRIPT_SETUP: '1',
       BROWSER: 'none',
     },
   };

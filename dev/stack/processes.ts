@@ -17,6 +17,8 @@ export interface ProcessSpec {
   args: string[];
   cwd?: string;
   env?: Record<string, string>;
+  /** Written to stdin. Without it, stdin stays open, because Vite exits when its stdin ends. */
+  input?: string;
 }
 
 export interface SupervisorOptions {
@@ -48,8 +50,8 @@ export class ManagedProcess implements Service {
     const child = spawn(spec.command, spec.args, {
       cwd: spec.cwd ?? ROOT_DIRECTORY,
       env: { ...process.env, ...spec.env },
-      stdio: ['ignore', 'pipe', 'pipe'],
     });
+    if (spec.input !== undefined) child.stdin.end(spec.input);
     for (const input of [child.stdout, child.stderr]) {
       createInterface({ input }).on('line', recordLine);
     }

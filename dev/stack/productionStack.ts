@@ -81,7 +81,7 @@ async function startServices(
 
   await Promise.all([
     supervisor.run({ name: 'build-panel', command: 'npm', args: ['run', 'build', '-w', 'panel'] }),
-    backend.runCommand('migrate', '--no-input'),
+    backend.runCommand('migrate'),
   ]);
   const api = startUnit('lintel-api');
   startUnit('lintel-beat');

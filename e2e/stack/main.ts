@@ -42,7 +42,7 @@ async function startE2eStack(supervisor: Supervisor): Promise<void> {
   });
 
   async function startServer(): Promise<void> {
-    await backend.runCommand('migrate', '--no-input');
+    await backend.runCommand('migrate');
     backend.startBeat();
     await Promise.all([backend.startWorker(), backend.startApi(PORTS.api)]);
   }

@@ -11,6 +11,8 @@ import { createSite, type Entrance, type Site, type SiteOptions } from './site';
 export { expect } from '@playwright/test';
 
 interface Fixtures {
+  /** The origins from which the phone and the panel load. */
+  clientUrls: { preview: string; panel: string };
   /** Stopped when the test ends. */
   services: ServiceGroup;
   /** Fails the test if a page of the context throws an uncaught error. */
@@ -26,6 +28,7 @@ interface Fixtures {
 }
 
 export const test = base.extend<Fixtures>({
+  clientUrls: URLS,
   async services({}, use) {
     const services = new ServiceGroup();
     await use(services);
@@ -44,9 +47,12 @@ export const test = base.extend<Fixtures>({
     base.expect(pageErrors, 'uncaught errors in pages').toEqual([]);
   },
   createSite: ({ services }, use) => use((options) => createSite(services, options)),
-  createPhone: ({ createContext }, use) =>
+  createPhone: ({ createContext, clientUrls }, use) =>
     use(async () => {
-      const context = await createContext({ ...PHONE_CONTEXT_OPTIONS, baseURL: URLS.preview });
+      const context = await createContext({
+        ...PHONE_CONTEXT_OPTIONS,
+        baseURL: clientUrls.preview,
+      });
       return new Phone(await context.newPage());
     }),
   openPhone: ({ createPhone }, use) =>
@@ -55,9 +61,9 @@ export const test = base.extend<Fixtures>({
       await phone.launchAndRegister(await createSession(email), options);
       return phone;
     }),
-  openPanel: ({ createContext }, use) =>
+  openPanel: ({ createContext, clientUrls }, use) =>
     use(async (entrance) => {
-      const context = await createContext({ ...PANEL_CONTEXT_OPTIONS, baseURL: URLS.panel });
+      const context = await createContext({ ...PANEL_CONTEXT_OPTIONS, baseURL: clientUrls.panel });
       const panel = new Panel(await context.newPage());
       await panel.open(entrance?.panelToken);
       return panel;

@@ -5,6 +5,7 @@ from urllib.parse import urlsplit
 
 from config.settings.base import *  # noqa: F403
 from config.settings.base import INSTALLED_APPS, LOGGING, PUBLIC_URL, env
+from lintel_dev.wallet_keys import load_wallet_settings
 
 STATE_DIRECTORY = Path(env.str("LINTEL_STATE_DIRECTORY", default="../dev/.state/dev"))
 
@@ -14,6 +15,8 @@ INSTALLED_APPS = [*INSTALLED_APPS, "lintel_dev"]
 MEDIA_ROOT = str(STATE_DIRECTORY / "media")
 STATIC_ROOT = None
 WHITENOISE_AUTOREFRESH = True
+
+globals().update(load_wallet_settings(STATE_DIRECTORY))
 
 # Readable lines and tracebacks instead of JSON.
 LOGGING["formatters"]["json"] = {"format": "%(levelname)s %(name)s: %(message)s"}
