@@ -1,5 +1,6 @@
 """Describes a pass in the active language and in its property's time zone."""
 
+import re
 from datetime import datetime
 
 from babel import dates, lists
@@ -37,10 +38,9 @@ def format_pin(guest_pass: Pass) -> str:
 
 
 def format_unit(guest_pass: Pass) -> str:
-    """A name without a digit, such as "Front desk", needs no prefix."""
+    """As in the app, a name that contains a word, such as "Suite 200", gets no prefix."""
     name = guest_pass.tenancy.unit.name
-    is_identifier = " " not in name and (len(name) <= 2 or any(map(str.isdigit, name)))
-    return _("Unit %(name)s") % {"name": name} if is_identifier else name
+    return name if re.search(r"[^\W\d_]{3}", name) else _("Unit %(name)s") % {"name": name}
 
 
 def format_entrances(guest_pass: Pass) -> str:
