@@ -1,0 +1,15 @@
+// The server refuses an oversized body before Django can render a form error.
+for (const input of document.querySelectorAll('input[data-max-bytes]')) {
+  input.addEventListener('change', () => {
+    const isTooLarge = input.files[0]?.size > Number(input.dataset.maxBytes);
+    input.setCustomValidity(isTooLarge ? input.dataset.sizeMessage : '');
+    input.reportValidity();
+  });
+}
+
+const timeZoneSelect = document.querySelector('select[name="timezone"]');
+if (timeZoneSelect?.value === '') {
+  timeZoneSelect.value = Intl.DateTimeFormat().resolvedOptions().timeZone;
+}
+
+document.querySelector('.form [aria-invalid="true"]')?.focus();
