@@ -9,6 +9,11 @@ import type { RingTestStatus } from './ResultCard';
 
 const DELIVERY_BLOCKERS = ['no_push_token', 'push_not_configured', 'not_delivered'];
 
+const TONE_ICONS: Partial<Record<Tone, IconName>> = {
+  success: 'checkmark',
+  warning: 'alert-circle',
+};
+
 interface ChecklistProps {
   permissions: Permissions;
   isDndEnabled: boolean;
@@ -25,7 +30,7 @@ function CheckRow(props: {
     <Row
       title={props.title}
       leading={<IconTile icon={props.icon} size={36} />}
-      trailing={<StatusPill label={props.label} tone={props.tone} />}
+      trailing={<StatusPill label={props.label} tone={props.tone} icon={TONE_ICONS[props.tone]} />}
     />
   );
 }

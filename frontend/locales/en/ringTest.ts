@@ -4,7 +4,7 @@ export default {
   startAgain: 'Test again',
   idle: {
     title: 'Will your phone ring?',
-    message: 'We’ll send a test call the same way a visitor’s call arrives. Only this phone rings.',
+    message: 'Get a test call the way a visitor’s would arrive. Only this phone rings.',
   },
   running: { title: 'Calling your phone…', message: 'This usually takes a second or two.' },
   rang: {

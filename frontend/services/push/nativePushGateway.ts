@@ -113,7 +113,11 @@ export function createNativePushGateway(): PushGateway {
     },
     callUi: {
       onAction: actions.subscribe,
-      reportIncoming: (call) => CallUi.reportIncoming(formatRingPayload(call)),
+      async reportIncoming(call) {
+        const isSystemRinging = await CallUi.reportIncoming(formatRingPayload(call));
+        // The system refuses a ring under Focus, which a ringtone from the background would defeat.
+        return isSystemRinging || AppState.currentState !== 'active';
+      },
       reportAccepted: (callId) => void CallUi.reportAccepted(callId),
       reportConnected: (callId) => void CallUi.reportConnected(callId),
       reportEnded: (callId, reason) => void CallUi.reportEnded(callId, reason),

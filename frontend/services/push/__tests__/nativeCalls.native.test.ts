@@ -1,4 +1,4 @@
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import { useCallStore } from '../../../stores/call';
 import { useSessionStore } from '../../../stores/session';
@@ -182,6 +182,21 @@ describe('ringing', () => {
 
     expect(callUiMocks.reportEnded).toHaveBeenCalledWith(CALL_ID, 'answered_elsewhere');
   });
+
+  it.each([
+    ['active', true],
+    ['background', false],
+  ] as const)(
+    'when the system refuses the ring and the app is %s, sets needsRingtone to %s',
+    async (appState, needsRingtone) => {
+      AppState.currentState = appState;
+      callUiMocks.reportIncoming.mockResolvedValue(false);
+      enqueueRing();
+      await launchApp();
+
+      expect(useCallStore.getState().audioVideoByCallId[CALL_ID]).toMatchObject({ needsRingtone });
+    },
+  );
 
   it('handles the events that follow a malformed push', async () => {
     enqueueNativeEvent({ type: 'push', payload: { type: 'call_ring' } });
