@@ -16,7 +16,8 @@ from calls.services import enforce_deadline, hang_up_panel, list_live_calls
 from calls.tasks import send_ring_pushes
 from common.events import Audience, publish_event
 from common.jobs import enqueue_on_commit
-from entrances.models import AccessGrant, Entrance, SiteDevice
+from entrances.grants import annotate_grant
+from entrances.models import Entrance, SiteDevice
 from properties.models import Membership, Unit
 from push.delivery import is_push_configured
 from push.models import Device
@@ -31,15 +32,12 @@ def start_call(panel: SiteDevice, entrance: Entrance, unit: Unit) -> Call:
 
     now = timezone.now()
     tenancy = unit.tenancies.filter(ended_at=None).first()
-    grants = AccessGrant.objects.effective().filter(membership=OuterRef("id"), entrance=entrance)
-    members_with_device = (
-        Membership.objects.active()
-        .filter(Exists(Device.objects.filter(session__user=OuterRef("user"))), tenancy=tenancy)
-        .annotate(can_unlock=Exists(grants))
-    )
-    zone = panel.property.get_zone()
+    has_device = Exists(Device.objects.filter(session__user=OuterRef("user")))
+    memberships = Membership.objects.active().filter(has_device, tenancy=tenancy)
     members = [
-        member for member in members_with_device if not member.is_in_do_not_disturb(now, zone)
+        member
+        for member in annotate_grant(memberships, entrance)
+        if not member.is_in_do_not_disturb(now, panel.property.get_zone())
     ]
 
     call = Call(
@@ -63,7 +61,7 @@ def start_call(panel: SiteDevice, entrance: Entrance, unit: Unit) -> Call:
     if members:
         enqueue_on_commit(send_ring_pushes, str(call.id))
     for member in members:
-        context = {"can_unlock": member.can_unlock, "cancel_reason": None}
+        context = {"can_unlock": member.is_granted, "cancel_reason": None}
         event = CallRingingEventSerializer({"call": call}, context=context)
         publish_event(Audience.USER, member.user_id, event)
     announce_to_history(call)

@@ -32,6 +32,13 @@ def can_unlock(phone_call: PhoneCall) -> bool:
     return is_entrance_granted(phone_call.recipient.membership_id, phone_call.call.entrance_id)
 
 
+def find_unlock_denial(phone_call: PhoneCall) -> ErrorCode | None:
+    call = phone_call.call
+    if call.status != CallStatus.ANSWERED or call.answered_by_id != phone_call.session.user_id:
+        return ErrorCode.CALL_NOT_ACTIVE
+    return None if can_unlock(phone_call) else ErrorCode.NOT_GRANTED
+
+
 def serialize_call(phone_call: PhoneCall) -> dict[str, Any]:
     context = {
         "can_unlock": can_unlock(phone_call),
@@ -99,17 +106,12 @@ class CallUnlockView(PhoneView):
     def post(self, request: Request, id: UUID) -> Response:
         """Opens the call's entrance, for the member who answered, while the call is active."""
         phone_call = get_phone_call(self.session, id)
-        call = phone_call.call
-        if call.status != CallStatus.ANSWERED or call.answered_by_id != self.user.id:
-            denial_code = ErrorCode.CALL_NOT_ACTIVE
-        else:
-            denial_code = None if can_unlock(phone_call) else ErrorCode.NOT_GRANTED
         event = unlock_for_user(
-            entrance=call.entrance,
+            entrance=phone_call.call.entrance,
             tenancy_id=phone_call.recipient.membership.tenancy_id,
             user_id=self.user.id,
             source=UnlockSource.CALL,
-            denial_code=denial_code,
+            denial_code=find_unlock_denial(phone_call),
             idempotency_key=self.get_idempotency_key(self.user.id),
         )
         announce_door_opened(event)

@@ -27,19 +27,24 @@ def list_granted_entrances(user: User) -> QuerySet[Entrance]:
     return entrances.select_related("property").order_by("created_at", "name")
 
 
+def annotate_grant(memberships: QuerySet[Membership], entrance: Entrance) -> QuerySet[Membership]:
+    """Sets `is_granted` on each membership: whether it may open `entrance` now."""
+    grants = AccessGrant.objects.effective().filter(membership=OuterRef("id"), entrance=entrance)
+    return memberships.annotate(**{"is_granted": Exists(grants)})
+
+
 def select_unlock_membership(
     user: User, entrance: Entrance, membership_id: UUID | None
-) -> tuple[Membership, bool]:
-    """Returns the user's membership at the entrance's property, and whether it may open it."""
-    grants = AccessGrant.objects.effective().filter(membership=OuterRef("id"), entrance=entrance)
+) -> Membership:
+    """Returns the user's membership at the entrance's property, with `is_granted` set."""
     memberships = user.memberships.active().filter(tenancy__unit__property=entrance.property_id)
     if membership_id:
         memberships = memberships.filter(id=membership_id)
-    annotated = memberships.annotate(is_granted=Exists(grants))
+    annotated = annotate_grant(memberships, entrance)
     membership = annotated.order_by("-is_granted", "created_at").first()
     if membership is None:
         raise Http404
-    return membership, membership.is_granted
+    return membership
 
 
 @transaction.atomic

@@ -36,13 +36,13 @@ class UnlockView(PhoneView):
         """Responds within 8 s. The result is `ok` only after the gateway reported the pulse."""
         membership_id = self.parse_body(serializers.UnlockSerializer).get("membership_id")
         entrance = get_object_or_404(Entrance, id=id)
-        membership, is_granted = select_unlock_membership(self.user, entrance, membership_id)
+        membership = select_unlock_membership(self.user, entrance, membership_id)
         event = unlock_for_user(
             entrance=entrance,
             tenancy_id=membership.tenancy_id,
             user_id=self.user.id,
             source=UnlockSource.APP,
-            denial_code=None if is_granted else ErrorCode.NOT_GRANTED,
+            denial_code=None if membership.is_granted else ErrorCode.NOT_GRANTED,
             idempotency_key=self.get_idempotency_key(self.user.id),
         )
         return Response(serializers.UnlockEventSerializer(event).data)

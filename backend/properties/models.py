@@ -139,6 +139,9 @@ class Membership(UuidModel):
 
     objects = MembershipQuerySet.as_manager()
 
+    # Set only by entrances.grants.annotate_grant.
+    is_granted: bool
+
     class Meta:
         constraints = [
             models.UniqueConstraint(

@@ -120,9 +120,9 @@ LANGUAGES = [("en", "English"), ("es", "Español"), ("fr", "Français")]
 TIME_ZONE = "UTC"
 
 STATIC_URL = "/static/"
-STATIC_ROOT = env.path("STATIC_ROOT", default=BASE_DIR / "var" / "static").root
 STATICFILES_DIRS = [("brand", DESIGN_DIR)]
 WHITENOISE_INDEX_FILE = True
+# Serving from the apps' own directories needs no collectstatic step.
 WHITENOISE_USE_FINDERS = True
 
 MEDIA_ROOT = env.str("MEDIA_ROOT", default=str(BASE_DIR / "var" / "media"))
