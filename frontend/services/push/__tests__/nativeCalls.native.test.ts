@@ -13,7 +13,12 @@ import {
   SECOND_CALL_ID,
 } from '../../call/testing/callFixtures';
 import { restoreSession } from '../../session';
-import { callUiMocks, enqueueNativeEvent, resetNativeModules } from '../testing/stubNativeModules';
+import {
+  callUiMocks,
+  enqueueNativeEvent,
+  enqueueRing,
+  resetNativeModules,
+} from '../testing/stubNativeModules';
 import { createNativePushGateway } from '../nativePushGateway';
 
 jest.mock('../../../modules/call-ui', () => require('../testing/stubNativeModules'));
@@ -37,25 +42,6 @@ afterEach(() => {
 
 function advanceTime(durationMs = 10) {
   return jest.advanceTimersByTimeAsync(durationMs);
-}
-
-function enqueueRing({ callId = CALL_ID, remainingMs = 45_000 } = {}) {
-  enqueueNativeEvent({
-    type: 'push',
-    payload: {
-      type: 'call_ring',
-      callId,
-      entranceName: 'Lobby door',
-      propertyName: 'Cedar Court',
-      unitName: '4B',
-      hasCamera: 'true',
-      ringDeadline: new Date(Date.now() + remainingMs).toISOString(),
-      snapshotUrl: '',
-      declineUrl: 'https://lintel.test/api/v1/call-declines/token',
-      language: 'en',
-      isTest: 'false',
-    },
-  });
 }
 
 /** Starts the app in the order of registerApp, with the session still in the token store. */

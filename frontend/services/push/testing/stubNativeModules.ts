@@ -1,6 +1,7 @@
 import { DeviceEventEmitter, NativeModules, Platform } from 'react-native';
 
 import type { CallUiEvent } from '../../../modules/call-ui';
+import { CALL_ID } from '../../call/testing/callFixtures';
 
 let queuedEvents: CallUiEvent[] = [];
 let onEventsQueued: (() => void) | undefined;
@@ -53,6 +54,25 @@ Object.assign(NativeModules, {
 export function enqueueNativeEvent(event: CallUiEvent): void {
   queuedEvents.push(event);
   onEventsQueued?.();
+}
+
+export function enqueueRing({ callId = CALL_ID, remainingMs = 45_000 } = {}): void {
+  enqueueNativeEvent({
+    type: 'push',
+    payload: {
+      type: 'call_ring',
+      callId,
+      entranceName: 'Lobby door',
+      propertyName: 'Cedar Court',
+      unitName: '4B',
+      hasCamera: 'true',
+      ringDeadline: new Date(Date.now() + remainingMs).toISOString(),
+      snapshotUrl: '',
+      declineUrl: 'https://lintel.test/api/v1/call-declines/token',
+      language: 'en',
+      isTest: 'false',
+    },
+  });
 }
 
 /** Drops the listeners of the previous gateway, as the end of a process does. */
