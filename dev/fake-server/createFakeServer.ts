@@ -68,7 +68,7 @@ async function callRoute(state: FakeState, request: Request): Promise<unknown> {
     // The request is trusted to match the route's types: the app's client is generated from them.
     return (handler as (input: object) => unknown)({
       state,
-      params: { id: match[1] },
+      params: { id: decodeURIComponent(match[1] ?? '') },
       query: parseQuery(searchParams),
       body: text ? JSON.parse(text) : undefined,
     });

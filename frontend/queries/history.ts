@@ -30,7 +30,10 @@ interface HistoryScope {
 const OLDER_PAGE_LIFETIME_MS = 30 * 60_000;
 const ENTRY_LIFETIME_MS = 60_000;
 
-function fetchPage(query: HistoryFilter & { cursor?: string }, signal: AbortSignal) {
+function fetchPage(
+  query: HistoryFilter & { cursor?: string },
+  signal: AbortSignal,
+): Promise<HistoryPage> {
   return unwrapResponse(getApi().GET('/api/v1/history', { params: { query }, signal }));
 }
 

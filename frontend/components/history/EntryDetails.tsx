@@ -66,17 +66,17 @@ export function EntryDetails({ entry }: { entry: Schemas['HistoryEntry'] }): Rea
       <RowGroup>
         <Row
           title={origin}
-          detail={timeZoneLabel ? `${time}\n${timeZoneLabel}` : time}
           leading={<IconTile icon={icon} />}
           trailing={<StatusPill {...result} />}
         />
+        <Row title={t('detail.time')} value={timeZoneLabel ? `${time}\n${timeZoneLabel}` : time} />
         {actorTitle && <Row title={actorTitle} value={actor} />}
         {durationSeconds !== null && (
           <Row title={t('detail.duration')} value={formatDuration(durationSeconds)} />
         )}
         <Row
           title={t('detail.property')}
-          value={`${entry.propertyName} · ${formatUnit(entry.unitName)}`}
+          value={`${entry.propertyName}\n${formatUnit(entry.unitName)}`}
         />
       </RowGroup>
       {replies.length > 0 && <SectionLabel>{t('detail.replies')}</SectionLabel>}

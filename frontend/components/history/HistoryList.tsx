@@ -24,6 +24,9 @@ import { HistoryRow } from './HistoryRow';
 
 type HistoryEntry = Schemas['HistoryEntry'];
 
+// A live entry does not move the rows under a finger. At the top, the list scrolls to show it.
+const SCROLL_ANCHOR = { minIndexForVisible: 0, autoscrollToTopThreshold: space.xxxl };
+
 interface ListItem {
   entry: HistoryEntry;
   isFirstOfDay: boolean;
@@ -105,6 +108,7 @@ export function HistoryList({
       keyExtractor={({ entry }) => entry.id}
       renderItem={renderItem}
       windowSize={9}
+      maintainVisibleContentPosition={items.length > 0 ? SCROLL_ANCHOR : undefined}
       onEndReached={history.loadOlder}
       onEndReachedThreshold={2}
       refreshControl={refreshControl}

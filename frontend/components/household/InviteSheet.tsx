@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { ApiError, type ErrorCode } from '@lintel/api-client';
+import { ApiError, type Schemas } from '@lintel/api-client';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -24,7 +24,7 @@ interface InviteSheetProps {
 
 function LimitBanner({ isRejected }: { isRejected: boolean }): ReactElement {
   const { t } = useTranslation('household');
-  const message = useErrorMessage()('household_full' satisfies ErrorCode);
+  const message = useErrorMessage()('household_full');
   const title = t(isRejected ? 'invite.notSent' : 'invite.full');
   useAnnouncement(`${title}. ${message}`);
   return (
@@ -47,7 +47,7 @@ export function InviteSheet({
   const { t } = useTranslation('household');
   const getErrorMessage = useErrorMessage();
   const invite = useInviteMember();
-  const [selectedLanguage, setSelectedLanguage] = useState<ReturnType<typeof getLanguage>>();
+  const [selectedLanguage, setSelectedLanguage] = useState<Schemas['Language']>();
   const language = selectedLanguage ?? getLanguage();
   const { control, handleSubmit, reset, clearErrors } = useForm({
     resolver: zodResolver(emailFormSchema),

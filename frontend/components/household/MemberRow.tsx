@@ -1,10 +1,14 @@
 import type { Schemas } from '@lintel/api-client';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { useTheme } from '../../theme';
 import { Avatar, Icon, IconTile, Row, StatusPill } from '../ui';
 import { formatInviteExpiry, isInviteExpired } from './inviteExpiry';
+
+// On a narrower phone, a pill beside the address breaks the address in the middle.
+const MIN_WIDTH_FOR_PILL = 360;
 
 interface MemberRowProps {
   member: Schemas['HouseholdMember'];
@@ -16,6 +20,7 @@ export function MemberRow({ member, onPress }: MemberRowProps): ReactElement {
   const { t } = useTranslation('household');
   const { t: translateCommon } = useTranslation('common');
   const { colors } = useTheme();
+  const { width } = useWindowDimensions();
   const { displayName, email, role } = member;
 
   const content =
@@ -45,17 +50,15 @@ export function MemberRow({ member, onPress }: MemberRowProps): ReactElement {
       />
     );
   }
-  return (
+  if (role === 'household') return <Row {...content} />;
+
+  const roleName = translateCommon(`roles.${role}`);
+  return width < MIN_WIDTH_FOR_PILL ? (
+    <Row {...content} detail={`${content.detail}\n${roleName}`} />
+  ) : (
     <Row
       {...content}
-      trailing={
-        role !== 'household' && (
-          <StatusPill
-            label={translateCommon(`roles.${role}`)}
-            tone={role === 'holder' ? 'accent' : 'neutral'}
-          />
-        )
-      }
+      trailing={<StatusPill label={roleName} tone={role === 'holder' ? 'accent' : 'neutral'} />}
     />
   );
 }

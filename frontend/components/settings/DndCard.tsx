@@ -7,7 +7,7 @@ import { useIsOffline } from '../../hooks/useIsOffline';
 import { useUpdateDnd } from '../../queries/dnd';
 import { reportFailure } from '../../services/feedback';
 import { DateTimeRow, FieldError, SwitchRow } from '../ui';
-import { Section, SettingIcon } from './Section';
+import { Section } from './Section';
 
 /** Times of day as "HH:MM", in the property's time zone. */
 interface Schedule {
@@ -69,7 +69,6 @@ export function DndCard({ membership }: { membership: Schemas['Membership'] }): 
         <SwitchRow
           title={t('dnd.now')}
           detail={t('dnd.nowDetail')}
-          leading={<SettingIcon icon={dnd.enabled ? 'moon' : 'moon-outline'} />}
           value={dnd.enabled}
           isDisabled={isOffline}
           onValueChange={(enabled) => saveChanges({ enabled })}
@@ -77,7 +76,6 @@ export function DndCard({ membership }: { membership: Schemas['Membership'] }): 
         <SwitchRow
           title={t('dnd.schedule')}
           detail={t('dnd.scheduleDetail')}
-          leading={<SettingIcon icon="time-outline" />}
           value={schedule !== null}
           isDisabled={isOffline}
           onValueChange={(isScheduled) => changeSchedule(isScheduled ? DEFAULT_SCHEDULE : null)}

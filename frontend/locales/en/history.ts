@@ -51,6 +51,7 @@ export default {
     title: 'Details',
     snapshot: 'Picture of the visitor',
     snapshotFailed: "The picture isn't available right now.",
+    time: 'When',
     property: 'Where',
     answeredBy: 'Answered by',
     member: 'Member',

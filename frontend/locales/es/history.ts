@@ -16,7 +16,7 @@ export default {
   origins: {
     call: 'Llamada',
     app: 'App',
-    callUnlock: 'Desde una llamada',
+    callUnlock: 'En llamada',
     pass: 'Pase',
     pin: 'PIN',
   },
@@ -53,6 +53,7 @@ export default {
     title: 'Detalles',
     snapshot: 'Foto de la visita',
     snapshotFailed: 'La foto no está disponible ahora.',
+    time: 'Cuándo',
     property: 'Dónde',
     answeredBy: 'Atendida por',
     member: 'Miembro',

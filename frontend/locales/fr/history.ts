@@ -16,7 +16,7 @@ export default {
   origins: {
     call: 'Appel',
     app: 'Appli',
-    callUnlock: 'Depuis un appel',
+    callUnlock: 'En appel',
     pass: 'Pass',
     pin: 'Code',
   },
@@ -53,6 +53,7 @@ export default {
     title: 'Détails',
     snapshot: 'Photo du visiteur',
     snapshotFailed: 'La photo n’est pas disponible pour le moment.',
+    time: 'Date',
     property: 'Lieu',
     answeredBy: 'Répondu par',
     member: 'Membre',

@@ -2,7 +2,7 @@ import type en from '../en/household';
 
 export default {
   title: 'Foyer',
-  count: 'Membres\u00a0: {{memberCount}} sur {{limit}}',
+  count: '{{memberCount}} sur {{limit}} membres',
   explanation: 'Tous les téléphones sonnent. Le premier qui répond prend l’appel.',
   readOnly: 'Seul le titulaire peut inviter ou retirer des membres.',
   staffReadOnly: 'Votre gestionnaire décide qui figure sur cette liste.',

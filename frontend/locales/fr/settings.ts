@@ -38,7 +38,7 @@ export default {
     description:
       'Vos téléphones restent silencieux. Le reste du foyer reçoit toujours l’appel, et vous le retrouvez dans l’historique.',
     now: 'Activer maintenant',
-    nowDetail: 'Jusqu’à désactivation',
+    nowDetail: 'Jusqu’à nouvel ordre',
     schedule: 'Programmer',
     scheduleDetail: 'Aux mêmes heures chaque jour',
     start: 'De',
@@ -125,7 +125,7 @@ export default {
     },
     householdTitle: 'Votre foyer perd aussi son accès',
     householdMessage:
-      'Vous êtes titulaire de\u00a0: {{units}}. Tous les membres perdront leur accès et leurs pass, et le gestionnaire sera prévenu.',
+      '{{units}}\u00a0: vous en êtes titulaire. Tous les membres perdront leur accès et leurs pass, et le gestionnaire sera prévenu.',
     confirmTitle: 'Supprimer définitivement vos données\u00a0?',
     confirmMessage:
       'Cette action est irréversible. Pour revenir, il vous faudra une nouvelle invitation.',
