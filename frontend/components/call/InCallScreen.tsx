@@ -80,6 +80,8 @@ export function InCallScreen({
 
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         {notices}
+        <MediaNotice call={call} audioVideo={audioVideo} />
+        {call.phase === 'active' && <TimeLimitNotice deadlineMs={call.deadlineMs} />}
         {videoFit ? (
           <View style={styles.videoArea}>
             <IconButton
@@ -103,8 +105,6 @@ export function InCallScreen({
             )}
           </View>
         )}
-        <MediaNotice call={call} audioVideo={audioVideo} />
-        {call.phase === 'active' && <TimeLimitNotice deadlineMs={call.deadlineMs} />}
       </ScrollView>
 
       <View style={[styles.footer, { paddingBottom }]}>
