@@ -102,7 +102,7 @@ test('acceptance check 10: choosing French translates every label on Home', asyn
         'Logement 4B',
         'Ne pas déranger',
         'Les appels sonnent ici',
-        'Entrées',
+        'ENTRÉES',
         'Nord',
         'Portail',
         'Ouvrir',

@@ -97,6 +97,8 @@ export class Phone {
     await context.route(`${new URL(this.page.url()).origin}/**`, async (route) =>
       route.fulfill({ response: await route.fetch() }),
     );
+    // Chromium treats a fulfilled page as a public site, which must ask to reach loopback.
+    await context.grantPermissions(['local-network-access']);
     await context.setOffline(true);
   }
 

@@ -25,7 +25,7 @@ export function createSession(email: string): Promise<Session> {
 }
 
 export function createApi(token: string): ApiClient {
-  return createApiClient({ baseUrl: URLS.api, fetch, getToken: () => token });
+  return createApiClient({ baseUrl: URLS.api, fetch, getToken: () => token, onUnauthorized() {} });
 }
 
 /** Returns the first History page as the server reports it to `account`. */
