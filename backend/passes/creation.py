@@ -38,16 +38,18 @@ def validate_times(guest_pass: Pass) -> None:
     raise ApiError(400, ErrorCode.PASS_WINDOW_INVALID, message)
 
 
-def validate_entrances(
+def load_entrances(
     guest_pass: Pass, membership: Membership, entrance_ids: Collection[UUID]
-) -> None:
+) -> list[Entrance]:
+    """Raises unless each entrance is granted and can read the pass."""
     if not get_granted_entrance_ids(membership).issuperset(entrance_ids):
         message = "entranceIds contains an entrance outside the membership's grant."
         raise ApiError(403, ErrorCode.NOT_GRANTED, message)
-    entrances = Entrance.objects.filter(id__in=entrance_ids)
+    entrances = list(Entrance.objects.filter(id__in=entrance_ids))
     if not entrances or not all(map(guest_pass.is_supported_by, entrances)):
         message = "A PIN needs entrances with hasKeypad, and a QR pass entrances with hasCamera."
         raise ApiError(400, ErrorCode.PASS_ENTRANCE_UNSUPPORTED, message)
+    return entrances
 
 
 def validate_pin_count(membership: Membership) -> None:
@@ -115,12 +117,12 @@ def create_pass(
         idempotency_key=idempotency_key,
     )
     validate_times(guest_pass)
-    validate_entrances(guest_pass, membership, entrance_ids)
+    entrances = load_entrances(guest_pass, membership, entrance_ids)
     if kind == PassKind.PIN:
         validate_pin_count(membership)
     enforce_rate_limit("pass_creation_user", membership.user_id)
     insert_with_unique_code(guest_pass)
-    guest_pass.entrances.add(*entrance_ids)
+    guest_pass.entrances.add(*entrances)
     publish_data_change(Audience.TENANCY, membership.tenancy_id, Resource.PASSES)
     return guest_pass
 

@@ -52,7 +52,8 @@ def record_attempt(pass_id: UUID, entrance: Entrance, idempotency_key: str) -> P
     host = find_host(guest_pass)
     refusals = list_refusals(guest_pass, entrance, host)
     if refusals:
-        if host and TIME_REFUSALS.issuperset(refusals):
+        # The holder inherits a removed member's passes, but not the prompts about their guests.
+        if host and host == guest_pass.membership and TIME_REFUSALS.issuperset(refusals):
             announce_arrival(guest_pass, entrance, host, refusals[0])
         if repeated_refusal := find_repeated_refusal(guest_pass, entrance, refusals[0]):
             return repeated_refusal

@@ -20,6 +20,7 @@ CARD_MARGIN = 40
 CONTENT_LEFT = 110
 CONTENT_WIDTH = CARD_WIDTH - 2 * CONTENT_LEFT
 QR_TOP, QR_SIZE = 390, 700
+MIN_FONT_SCALE = 0.65
 
 
 def create_qr_code(guest_pass: Pass) -> segno.QRCode:
@@ -71,10 +72,13 @@ def draw_blank_card() -> Image.Image:
 def draw_line(
     card: Image.Image, text: str, position: tuple[int, int], size: int, color_name: str
 ) -> None:
-    """Shortens `text` with an ellipsis to the card's width."""
-    font = ImageFont.truetype(FONT_PATH, size)
+    """Fits `text` to the card's width: first with a smaller size, then with an ellipsis."""
     text = " ".join(text.split())[:120]
-    while position[0] + font.getlength(text) > CONTENT_LEFT + CONTENT_WIDTH:
+    max_width = CONTENT_LEFT + CONTENT_WIDTH - position[0]
+    font = ImageFont.truetype(FONT_PATH, size)
+    if (width := font.getlength(text)) > max_width:
+        font = font.font_variant(size=int(size * max(MIN_FONT_SCALE, max_width / width - 0.02)))
+    while font.getlength(text) > max_width:
         text = text[:-2].rstrip() + "…"
     color = load_design_tokens()["colors"]["dark"][color_name]
     ImageDraw.Draw(card).text(position, text, color, font, anchor="ls")

@@ -31,7 +31,8 @@ def annotate_status(passes: QuerySet[Pass]) -> QuerySet[Pass]:
         default=Value(PassStatus.ACTIVE),
     )
     first_used_at = Subquery(uses.order_by("at").values("at")[:1])
-    return passes.alias(first_used_at=first_used_at).annotate(use_count=use_count, status=status)
+    annotations = {"use_count": use_count, "status": status}
+    return passes.alias(first_used_at=first_used_at).annotate(**annotations)
 
 
 def filter_live_passes(passes: QuerySet[Pass]) -> QuerySet[Pass]:

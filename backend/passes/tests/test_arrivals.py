@@ -72,6 +72,14 @@ def test_expired_pass_that_is_used_up_notifies_nobody(holder, door, panel, time_
     assert present_pass(panel, guest_pass)["hostNotified"] is False
 
 
+def test_pass_of_removed_member_notifies_nobody(holder, member, door, panel, time_machine):
+    guest_pass = issue_pass(member, [door])
+    time_machine.move_to(from_now(hours=2))
+    holder.delete(f"/household/{member.membership.id}?revokePasses=true")
+
+    assert present_pass(panel, guest_pass)["hostNotified"] is False
+
+
 def test_repeated_attempt_notifies_once(panel, early_pass, list_holder_pushes):
     entries = [present_pass(panel, early_pass) for _ in range(3)]
 

@@ -35,7 +35,8 @@ def verify_signature(directory, manifest, signature):
 
 def decode_google_object(url):
     key = load_private_key(django_settings.GOOGLE_WALLET_SERVICE_ACCOUNT["private_key"])
-    claims = jwt.decode(url.removeprefix(SAVE_URL), key.public_key(), ["RS256"], audience="google")
+    public_key = jwt.Key.load(key.public_key(), "RS256")
+    claims = jwt.decode(url.removeprefix(SAVE_URL), public_key, ["RS256"], audience="google")
     return claims["payload"]["genericObjects"][0]
 
 
@@ -102,6 +103,15 @@ def test_google_pass_has_code_unit_and_unchanged_label(client, holder, door, wal
     assert google_object["barcode"]["value"] == guest_pass["code"]
     assert google_object["cardTitle"]["defaultValue"]["value"] == "Cedar Court · Unit 4B"
     assert google_object["header"]["defaultValue"]["value"] == HOSTILE_LABEL
+
+
+def test_google_pass_with_ordinary_names_keeps_optional_fields(client, holder, door, wallet_keys):
+    google_object = decode_google_object(
+        client.get(issue_pass(holder, [door])["googleWalletUrl"]).url
+    )
+
+    assert google_object["logo"]["sourceUri"]["uri"].endswith("/static/passes/logo.png")
+    assert google_object["textModulesData"] == [{"body": "Lobby door"}]
 
 
 @pytest.mark.parametrize("kind", ["pass", "pin"])

@@ -7,7 +7,7 @@ from django.conf import settings
 from django.templatetags.static import static
 from django.utils import timezone
 from django.utils.translation import get_language
-from jwt import PyJWS
+from jwt import Key, PyJWS
 
 from common.design import load_design_tokens
 from passes import formatting
@@ -74,7 +74,8 @@ def sign_save_url(fields: dict[str, Any]) -> str:
     }
     # jwt.encode would escape each accented character to six bytes.
     payload = json.dumps(claims, ensure_ascii=False, separators=(",", ":")).encode()
-    return SAVE_URL + PyJWS().encode(payload, load_private_key(account["private_key"]), "RS256")
+    key = Key.load(load_private_key(account["private_key"]), "RS256")
+    return SAVE_URL + PyJWS().encode(payload, key, "RS256")
 
 
 def build_save_url(guest_pass: Pass) -> str:

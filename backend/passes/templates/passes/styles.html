@@ -10,11 +10,12 @@ a:focus-visible { outline: 2px solid var(--accentText); outline-offset: 2px; }
 .status.accent { color: var(--accentText); }
 .status.danger { color: var(--danger); }
 .pass h1 { margin-bottom: 4px; font-size: 1.625rem; }
-.pass h1 + p b { color: var(--textPrimary); font-weight: 600; }
+.pass h1 + p b { display: inline-block; color: var(--textPrimary); font-weight: 600; }
+.hero h1, .hero p, .ending p { text-wrap: balance; }
 .qr { justify-self: center; width: min(100%, 264px); height: auto; border: 1px solid var(--border); border-radius: 20px; background: {{ tokens.qr.background }}; }
 .pin { padding: 24px 8px; border-radius: 20px; background: var(--surfaceRaised); color: var(--textPrimary); font-size: clamp(2rem, 13vw, 3.25rem); font-weight: 800; font-variant-numeric: tabular-nums; letter-spacing: 0.04em; line-height: 1.2; text-align: center; user-select: all; }
 .hint, .zone { font-size: 0.875rem; text-align: center; text-wrap: balance; }
-.notice { padding: 12px 16px; border-radius: 14px; background: color-mix(in srgb, var(--accentText) 10%, var(--surface)); color: var(--accentText); font-size: 0.875rem; font-weight: 600; text-align: center; }
+.notice { padding: 12px 16px; border-radius: 14px; background: color-mix(in srgb, var(--accentText) 10%, var(--surface)); color: var(--accentText); font-size: 0.875rem; font-weight: 600; text-align: center; text-wrap: balance; }
 .ending { display: grid; justify-items: center; gap: 8px; padding: 24px 0; text-align: center; }
 .ending svg { width: 72px; height: 72px; margin-bottom: 8px; padding: 20px; border-radius: 50%; background: var(--surfaceRaised); fill: none; stroke: var(--textSecondary); stroke-width: 1.6; stroke-linecap: round; }
 .ending h2 { font-size: 1.25rem; }
