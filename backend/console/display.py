@@ -51,7 +51,7 @@ def get_entrance_status(entrance: Entrance) -> Status:
     if entrance.gateway_id is None:
         return Status("No gateway", "warning")
     if entrance.online_until is None:
-        return Status("Not connected", "warning", "Its gateway hasn't reached the relay yet")
+        return Status("Not connected", "warning", "Relay not reached yet")
     return Status("Offline", "danger", f"Since {format_time(entrance.online_until)}")
 
 

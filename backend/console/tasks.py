@@ -49,7 +49,7 @@ def send_password_reset(email: str) -> None:
 
 @shared_task(autoretry_for=(OSError,), retry_backoff=5, max_retries=8)
 def send_manager_invitation(user_id: str, property_id: str) -> None:
-    if property := Property.objects.filter(id=property_id, managers=user_id).first():
+    if property := Property.objects.filter(id=property_id, managers__id=user_id).first():
         user = User.objects.get(id=user_id)
         with translation.override(user.get_language()):
             deliver_mail(user.email, build_manager_invitation_mail(user, property))

@@ -1,5 +1,6 @@
 from django.contrib.admin.views.autocomplete import AutocompleteJsonView
 from django.contrib.auth.views import LogoutView
+from django.db.models import Model
 from django.urls import include, path, re_path
 from django.views.decorators.cache import never_cache
 
@@ -7,7 +8,7 @@ from console import accounts, managers, overview
 from console.entry_log import views as entry_log
 from console.models import ChangeRecord, Gateway, Panel
 from console.roster import views as roster
-from console.site import apply_console_policy, site
+from console.site import View, apply_console_policy, site
 from entrances.models import Entrance
 from passes.models import Pass
 from privacy.models import DeletionRequest
@@ -16,7 +17,7 @@ from properties.models import Membership, Property, Unit
 # Django's and Unfold's templates reverse URLs in this namespace.
 app_name = "admin"
 
-PUBLIC_ROUTES = [
+PUBLIC_ROUTES: list[tuple[str, View, str]] = [
     ("login/", accounts.SignInView.as_view(), "login"),
     ("logout/", LogoutView.as_view(), "logout"),
     ("password/reset/", accounts.request_password_reset, "password_reset"),
@@ -27,7 +28,7 @@ PUBLIC_ROUTES = [
     ),
 ]
 
-MANAGER_ROUTES = [
+MANAGER_ROUTES: list[tuple[str, View, str]] = [
     ("", overview.show_overview, "index"),
     ("password/", accounts.PasswordChangeView.as_view(), "password_change"),
     ("autocomplete/", AutocompleteJsonView.as_view(admin_site=site), "autocomplete"),
@@ -42,7 +43,7 @@ MANAGER_ROUTES = [
     ("roster/template.xlsx", roster.download_xlsx_template, "roster_xlsx_template"),
 ]
 
-MODELS_BY_PREFIX = {
+MODELS_BY_PREFIX: dict[str, type[Model]] = {
     "properties/": Property,
     "units/": Unit,
     "members/": Membership,

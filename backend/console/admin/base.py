@@ -1,6 +1,6 @@
 """The base classes that confine every list and object page to the manager's properties."""
 
-from collections.abc import Callable, Sequence
+from collections.abc import Sequence
 from typing import TYPE_CHECKING, Any, ClassVar, TypeVar
 
 from django import forms
@@ -18,6 +18,7 @@ from console.changes import record_change
 from console.navigation import Link, get_url
 from console.pages import Confirmation, render_confirmation
 from console.scope import get_current_property, list_managed_properties, set_current_property
+from console.site import View
 
 # Unfold's subclass drops Django's type parameter.
 if TYPE_CHECKING:
@@ -26,7 +27,6 @@ else:
     from unfold.admin import ModelAdmin
 
 ModelT = TypeVar("ModelT", bound=UuidModel)
-View = Callable[..., HttpResponse]
 
 
 class ListAdmin(ModelAdmin[ModelT]):
@@ -180,7 +180,9 @@ class EditableAdmin(ListAdmin[ModelT]):
     def get_url_after_add(self, instance: ModelT) -> str:
         return self.get_url("changelist")
 
-    def response_add(self, request: HttpRequest, obj: ModelT, *args: Any) -> HttpResponse:  # type: ignore[override]
+    def response_add(
+        self, request: HttpRequest, obj: ModelT, post_url_continue: str | None = None
+    ) -> HttpResponse:
         messages.success(request, f"Added {obj}.")
         has_another = "_addanother" in request.POST
         url = self.get_url("add") if has_another else self.get_url_after_add(obj)

@@ -9,13 +9,13 @@ from django.http import HttpRequest, HttpResponse, HttpResponseRedirect
 
 from common.events import Audience, request_stream_recheck
 from console.access import announce_entrance_change, mark_offline
-from console.admin.base import EditableAdmin, View
+from console.admin.base import EditableAdmin
 from console.changes import record_change
 from console.display import format_time, get_device_status, get_entrance_status, render_cell
 from console.models import Gateway, Panel
 from console.navigation import Link
 from console.pages import Confirmation, render_confirmation, render_page
-from console.site import site
+from console.site import View, site
 from entrances.models import Entrance, SiteDevice, SiteDeviceKind
 from entrances.pairing import create_pairing_code, revoke_site_device
 

@@ -111,8 +111,10 @@ class EntranceAdmin(EditableAdmin[Entrance]):
         announce_entrance_change(obj.property)
 
     def find_deletion_blocker(self, instance: Entrance) -> str:
-        records = [Call.objects.all(), UnlockEvent.objects.all(), PassUse.objects.all()]
-        if any(rows.filter(entrance=instance).exists() for rows in records):
+        records = [
+            model.objects.filter(entrance=instance) for model in (Call, UnlockEvent, PassUse)
+        ]
+        if any(rows.exists() for rows in records):
             return (
                 "It has calls or entries in the entry log, and these are kept for "
                 f"{instance.property.retention_days} days. To take it out of service, "

@@ -36,7 +36,7 @@ def build_entrances_field(property: Property) -> "forms.ModelMultipleChoiceField
 
 
 class UnitSelect(AutocompleteSelect):
-    def format_value(self, value: Any) -> list[str]:
+    def format_value(self, value: Any) -> Any:
         """Django's widget queries the submitted value, which fails unless it is a UUID."""
         return [str(value)] if re.fullmatch(UUIDConverter.regex, str(value)) else []
 

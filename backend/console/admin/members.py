@@ -8,7 +8,7 @@ from django.utils import timezone
 
 from common.errors import ApiError
 from common.jobs import enqueue_on_commit
-from console.admin.base import EditableAdmin, View
+from console.admin.base import EditableAdmin
 from console.admin.filters import build_filter
 from console.admin.member_forms import REFUSAL_MESSAGES, GrantForm, InvitationForm
 from console.changes import record_change
@@ -17,7 +17,7 @@ from console.navigation import Link, get_url
 from console.pages import Confirmation, format_count, render_confirmation, render_page
 from console.scope import get_current_property
 from console.selectors import build_has_phone_expression, list_invitations
-from console.site import site
+from console.site import View, site
 from console.tasks import send_invitations
 from entrances.grants import replace_grants
 from entrances.models import AccessGrant
@@ -108,7 +108,8 @@ class MembershipAdmin(EditableAdmin[Membership]):
 
     def get_object_context(self, request: HttpRequest, instance: Membership) -> dict[str, Any]:
         remove_url = self.get_url("remove", instance)
-        actions = [Link("Remove", remove_url, "person_remove", "danger")]
+        remove_label = "Move out" if instance.role == Role.HOLDER else "Remove"
+        actions = [Link(remove_label, remove_url, "person_remove", "danger")]
         if instance.status == MembershipStatus.INVITED:
             actions = [
                 Link("Resend invitation", self.get_url("resend", instance), "send"),

@@ -3,14 +3,14 @@ from django.db import transaction
 from django.db.models import QuerySet
 from django.http import HttpRequest, HttpResponse, HttpResponseRedirect
 
-from console.admin.base import ListAdmin, View
+from console.admin.base import ListAdmin
 from console.admin.filters import build_filter
 from console.changes import record_change
 from console.display import Status, format_time, render_cell, render_link
 from console.navigation import get_url
 from console.pages import Confirmation, render_confirmation
 from console.scope import get_current_property
-from console.site import site
+from console.site import View, site
 from passes.models import Pass, PassKind, PassStatus
 from passes.revocation import revoke_passes
 from passes.selectors import filter_live_passes, list_passes_with_details

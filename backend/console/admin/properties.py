@@ -7,7 +7,7 @@ from django.db.models import QuerySet
 from django.http import HttpRequest, HttpResponse, HttpResponseRedirect
 
 from common.events import Audience, Resource, publish_data_change
-from console.admin.base import EditableAdmin, View
+from console.admin.base import EditableAdmin
 from console.navigation import get_url
 from console.scope import (
     get_current_property,
@@ -15,7 +15,7 @@ from console.scope import (
     list_managed_properties,
     set_current_property,
 )
-from console.site import site
+from console.site import View, site
 from properties.models import Property
 
 

@@ -7,7 +7,7 @@ from django.http import HttpRequest, HttpResponse, HttpResponseRedirect
 
 from calls.models import Call
 from common.events import Audience, Resource, publish_data_change
-from console.admin.base import EditableAdmin, View
+from console.admin.base import EditableAdmin
 from console.admin.filters import build_filter
 from console.changes import record_change
 from console.display import Status, get_member_status, render_cell
@@ -18,7 +18,7 @@ from console.selectors import (
     build_is_occupied_expression,
     filter_unreachable_units,
 )
-from console.site import site
+from console.site import View, site
 from entrances.models import UnlockEvent
 from households.removal import move_out
 from passes.models import Pass

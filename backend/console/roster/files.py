@@ -3,9 +3,10 @@
 import csv
 import re
 import unicodedata
-from collections.abc import Iterable
+from collections.abc import Callable, Iterable
 from datetime import date, time, timedelta
 from io import BytesIO, StringIO
+from itertools import product
 from typing import Any
 from zipfile import ZipFile
 
@@ -18,6 +19,7 @@ MAX_ROW_COUNT = 5000
 # Spreadsheets save formatted rows that have no values, so more are read than are imported.
 MAX_SCANNED_ROW_COUNT = 30_000
 MAX_COLUMN_COUNT = 100
+MAX_HEADER_ROW_NUMBER = 30
 ENCODINGS = ["utf_8", "utf_16", "cp1252"]
 DELIMITERS = ",;\t|"
 ZIP_SIGNATURE = b"PK\x03\x04"
@@ -28,6 +30,7 @@ UNREADABLE_MESSAGE = "This file can't be read. Save it as .xlsx or .csv, without
 TOO_MANY_ROWS_MESSAGE = f"A roster can have up to {MAX_ROW_COUNT:,} rows. Split the file."
 
 Sheet = list[list[str]]
+HeaderPredicate = Callable[[list[str]], bool]
 
 
 class RosterError(Exception):
@@ -53,10 +56,13 @@ def format_cell(cell: Any) -> str:
 
 def collect_rows(rows: Iterable[Iterable[str]], row_limit: int) -> Sheet:
     sheet: Sheet = []
-    for row in rows:
-        if len(sheet) == row_limit:
-            raise RosterError(f"{TOO_MANY_ROWS_MESSAGE} Delete any empty rows at its end.")
-        sheet.append([cell and normalize_text(cell) for cell in row])
+    try:
+        for row in rows:
+            if len(sheet) == row_limit:
+                raise RosterError(f"{TOO_MANY_ROWS_MESSAGE} Delete any empty rows at its end.")
+            sheet.append([cell and normalize_text(cell) for cell in row])
+    except csv.Error as error:
+        raise RosterError(f"Row {len(sheet) + 1} has a stray quotation mark.") from error
     return sheet
 
 
@@ -72,35 +78,33 @@ def read_workbook(content: bytes) -> list[Sheet]:
     for worksheet in workbook.worksheets:
         if worksheet.sheet_state == "visible":
             # Some programs declare wrong dimensions, which would hide rows.
-            worksheet.reset_dimensions()  # type: ignore[attr-defined]
+            worksheet.reset_dimensions()
             rows = (map(format_cell, row) for row in worksheet.iter_rows(max_col=MAX_COLUMN_COUNT))
             sheets.append(collect_rows(rows, MAX_SCANNED_ROW_COUNT - sum(map(len, sheets))))
     return sheets
 
 
-def read_delimited_text(content: bytes) -> list[Sheet]:
-    """Returns one reading per delimiter. Only the right one has a header row."""
+def read_delimited_text(content: bytes, is_header: HeaderPredicate) -> list[Sheet]:
+    """Uses the delimiter that gives a header row. Returns no sheet if none does."""
     match = from_bytes(content, cp_isolation=ENCODINGS, threshold=1).best()
     if match is None:
         raise RosterError("The text of this file can't be read. Save it as CSV UTF-8 or .xlsx.")
-    text = str(match)
-    readers = [
-        csv.reader(StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True)
-        for delimiter in DELIMITERS
-        if delimiter in text or delimiter == ","
-    ]
-    return [collect_rows(reader, MAX_SCANNED_ROW_COUNT) for reader in readers]
+    lines = list(StringIO(str(match), newline=""))
+    for line, delimiter in product(lines[:MAX_HEADER_ROW_NUMBER], DELIMITERS):
+        if is_header(line.split(delimiter)):
+            # Without strict, an unclosed quotation mark would swallow the rows after it.
+            reader = csv.reader(lines, delimiter=delimiter, skipinitialspace=True, strict=True)
+            return [collect_rows(reader, MAX_SCANNED_ROW_COUNT)]
+    return []
 
 
-def is_workbook(content: bytes) -> bool:
-    return content.startswith(ZIP_SIGNATURE)
-
-
-def read_sheets(content: bytes) -> list[Sheet]:
+def read_sheets(content: bytes, is_header: HeaderPredicate) -> list[Sheet]:
     if content.startswith(OLE_SIGNATURE):
         raise RosterError(UNREADABLE_MESSAGE)
     try:
-        return read_workbook(content) if is_workbook(content) else read_delimited_text(content)
+        if content.startswith(ZIP_SIGNATURE):
+            return read_workbook(content)
+        return read_delimited_text(content, is_header)
     except RosterError:
         raise
     # For a damaged workbook, openpyxl passes on any error of zipfile, zlib or the XML parser.

@@ -35,7 +35,8 @@ class UnitPlan:
     member_count: int = 0
 
 
-@dataclass
+# import-export calls str() on every entry.
+@dataclass(repr=False)
 class RosterEntry:
     row_number: str = ""
     unit_name: str = ""

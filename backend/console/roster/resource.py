@@ -4,7 +4,7 @@ from typing import Any
 
 from import_export import fields, resources
 from import_export.instance_loaders import BaseInstanceLoader
-from tablib import Dataset
+from tablib.core import Dataset
 
 from console.roster import widgets
 from console.roster.planning import Action, RosterEntry, RosterPlanner
@@ -54,13 +54,14 @@ class RosterResource(resources.Resource):
         batch_size = None
         use_transactions = True
 
-    def __init__(self, property: Property) -> None:
+    def __init__(self, property: Property, is_preview: bool) -> None:
         super().__init__()
         self.property = property
+        self.is_preview = is_preview
         self.planned_entries: list[RosterEntry] = []
 
     def before_import(self, dataset: Dataset, **kwargs: Any) -> None:
-        if not kwargs["dry_run"]:
+        if not self.is_preview:
             # The property's lock orders imports. The units' locks are those of `lock_unit`.
             Property.objects.select_for_update(no_key=True).get(id=self.property.id)
             list(self.property.units.select_for_update(no_key=True).order_by("id").values("id"))
@@ -88,7 +89,7 @@ class RosterResource(resources.Resource):
 
 def import_roster(property: Property, rows: list[list[str]], is_preview: bool) -> ImportReport:
     """Saves every row or, in a preview or if any row has an error, none."""
-    resource = RosterResource(property)
+    resource = RosterResource(property, is_preview)
     result = resource.import_data(Dataset(*rows, headers=ROW_FIELDS), dry_run=is_preview)
     # import-export collects unexpected exceptions too. They are defects, not input errors.
     for error in [*result.base_errors, *(row.errors[0] for row in result.error_rows)]:

@@ -6,20 +6,18 @@ from dataclasses import dataclass
 from itertools import zip_longest
 
 from console.roster.files import (
+    MAX_HEADER_ROW_NUMBER,
     MAX_ROW_COUNT,
     TOO_MANY_ROWS_MESSAGE,
     RosterError,
     Sheet,
-    is_workbook,
     read_sheets,
 )
-
-MAX_HEADER_ROW_NUMBER = 30
 
 # Each key is in the form that `fold_text` returns.
 HEADER_KEYS_BY_COLUMN = {
     "unit": "unit unitname unitnumber unitno apartment apt flat suite unidad apartamento "
-    "logement appartement",
+    "unite logement appartement",
     "email": "email emailaddress mail correo correoelectronico courriel adresseemail",
     "name": "name fullname resident residentname nombre nom",
     "first_name": "firstname givenname prenom",
@@ -49,9 +47,13 @@ def list_columns(cells: list[str]) -> list[str | None]:
     return [COLUMNS_BY_HEADER_KEY.get(fold_text(cell)) for cell in cells]
 
 
+def is_header(cells: list[str]) -> bool:
+    return {"unit", "email"} <= set(list_columns(cells))
+
+
 def find_header_index(sheet: Sheet) -> int | None:
     for index, cells in enumerate(sheet[:MAX_HEADER_ROW_NUMBER]):
-        if {"unit", "email"} <= set(list_columns(cells)):
+        if is_header(cells):
             return index
     return None
 
@@ -89,12 +91,12 @@ def build_row(
 def read_roster(content: bytes) -> RosterTable:
     candidates = [
         (sheet, header_index)
-        for sheet in read_sheets(content)
+        for sheet in read_sheets(content, is_header)
         if (header_index := find_header_index(sheet)) is not None
     ]
     if not candidates:
         raise RosterError("No row has both a “Unit” and an “E-mail” heading. Use the template's.")
-    if len(candidates) > 1 and is_workbook(content):
+    if len(candidates) > 1:
         raise RosterError("More than one sheet looks like a roster. Keep only the one to import.")
     sheet, header_index = candidates[0]
     header = sheet[header_index]

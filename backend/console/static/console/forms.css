@@ -37,8 +37,12 @@
   color: var(--textPrimary);
   font-weight: 400;
 }
-.field select {
-  appearance: auto;
+.field.field select {
+  appearance: none;
+  padding-right: 32px;
+  background-image: url('chevron.svg');
+  background-position: right 10px center;
+  background-repeat: no-repeat;
 }
 .field :is(input, select)[aria-invalid='true'] {
   border-color: var(--danger);
@@ -111,11 +115,15 @@ input::file-selector-button {
   margin-top: 26px;
 }
 .filters .field :is(input:not([type='hidden']), select) {
-  padding: 0 10px;
+  padding-inline: 10px;
 }
 
 /* The unit picker is Django admin's Select2 widget, whose own rules use long selectors. */
 .field .select2-container {
+  border: 0 !important;
+  outline: 0 !important;
+  background: none !important;
+  box-shadow: none !important;
   width: 100% !important;
   max-width: none;
 }
@@ -128,6 +136,7 @@ input::file-selector-button {
   border: 1px solid var(--border) !important;
   border-radius: var(--buttonRadius) !important;
   background: var(--surface) !important;
+  box-shadow: 0 12px 32px rgb(0 0 0 / 30%) !important;
   overflow: hidden;
 }
 .select2-container :is(.select2-results__option, .select2-search, .select2-search__field) {

@@ -95,6 +95,7 @@ a.metric:hover {
   font-weight: 700;
 }
 .instructions code {
+  display: inline-block;
   padding: 2px 6px;
   border-radius: 6px;
   background: var(--surfaceRaised);

@@ -74,7 +74,6 @@ td .cell strong {
   display: table;
   width: 100%;
   border-collapse: collapse;
-  font-variant-numeric: tabular-nums;
 }
 .card thead {
   display: table-header-group;
@@ -121,6 +120,9 @@ td .cell strong {
 }
 .card thead th a {
   padding: 0;
+}
+.card thead :is(.sortremove, .sortpriority) {
+  display: none;
 }
 .card tbody th a {
   color: inherit;

@@ -26,6 +26,8 @@
   <form class="card form" method="post" action="{% url 'admin:roster' %}" enctype="multipart/form-data">
     {% include "console/parts/form_state.html" %}
     {% include "console/parts/fields.html" %}
+    {# Unfold's script writes the file name to a text input, and throws without one. #}
+    <input type="text" hidden>
     <div class="actions"><button class="button solid">Preview import</button></div>
     <p class="hint">An import never removes anyone, and importing the same file twice changes nothing.</p>
   </form>
