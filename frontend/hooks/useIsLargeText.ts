@@ -1,9 +1,9 @@
 import { useWindowDimensions } from 'react-native';
 
-const MIN_SCALED_WIDTH = 280;
+const DEFAULT_MIN_WIDTH = 280;
 
-/** True when the text is so large for the window that side-by-side content must stack. */
-export function useIsLargeText(): boolean {
+/** True when the window, scaled to the text size, is under `minWidth`, so content must stack. */
+export function useIsLargeText(minWidth = DEFAULT_MIN_WIDTH): boolean {
   const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < MIN_SCALED_WIDTH;
+  return width / fontScale < minWidth;
 }

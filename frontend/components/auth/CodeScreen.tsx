@@ -66,7 +66,12 @@ function CodeForm({ email }: { email: string }): ReactElement {
       <Intro title={t('code.title')} message={t('code.message', { email })} />
       <CodeField code={code} error={errorMessage} onChange={changeCode} />
       <View style={styles.actions}>
-        <Button label={t('code.paste')} icon="clipboard-outline" onPress={pasteCode} />
+        <Button
+          label={t('code.paste')}
+          icon="clipboard-outline"
+          onPress={pasteCode}
+          style={styles.paste}
+        />
         <ResendButton email={email} />
       </View>
     </Screen>
@@ -77,8 +82,9 @@ const styles = StyleSheet.create({
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    rowGap: space.sm,
+    justifyContent: 'center',
+    gap: space.sm,
     marginTop: space.xs,
   },
+  paste: { flexGrow: 1 },
 });

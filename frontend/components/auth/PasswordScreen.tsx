@@ -1,15 +1,16 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router, useLocalSearchParams } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useSignIn } from '../../queries/auth';
 import { playHaptic } from '../../services/haptics';
-import { Button, IconButton, NavigationHeader, Screen, TextField } from '../ui';
+import { Button, NavigationHeader, Screen } from '../ui';
 import { EmailField } from './EmailField';
 import { Intro } from './Intro';
+import { PasswordField } from './PasswordField';
 import { passwordFormSchema } from './signInSchemas';
 
 export function PasswordScreen(): ReactElement {
@@ -17,7 +18,6 @@ export function PasswordScreen(): ReactElement {
   const getErrorMessage = useErrorMessage();
   const { email = '' } = useLocalSearchParams<{ email?: string }>();
   const signIn = useSignIn();
-  const [isPasswordShown, setIsPasswordShown] = useState(false);
   const { control, getValues, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(passwordFormSchema),
     defaultValues: { email, password: '' },
@@ -55,28 +55,15 @@ export function PasswordScreen(): ReactElement {
         control={control}
         name="password"
         render={({ field: { ref, value, onChange }, fieldState }) => (
-          <TextField
+          <PasswordField
             ref={ref}
             label={t('password.label')}
             value={value}
             onChangeText={onChange}
             error={fieldState.invalid ? t('password.required') : signInError}
-            icon="key-outline"
             autoFocus={!!email}
-            secureTextEntry={!isPasswordShown}
             autoComplete="current-password"
-            autoCapitalize="none"
-            autoCorrect={false}
-            enterKeyHint="done"
             onSubmitEditing={() => submitCredentials()}
-            trailing={
-              <IconButton
-                variant="plain"
-                icon={isPasswordShown ? 'eye-off-outline' : 'eye-outline'}
-                accessibilityLabel={t(isPasswordShown ? 'password.hide' : 'password.show')}
-                onPress={() => setIsPasswordShown(!isPasswordShown)}
-              />
-            }
           />
         )}
       />

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import type { EntranceAccess } from '../../services/entranceAccess';
 import { openEntrance } from '../../services/openEntrance';
@@ -16,6 +17,7 @@ interface OpenButtonProps extends EntranceAccess {
 export function OpenButton({ isProminent = false, ...access }: OpenButtonProps): ReactElement {
   const { t } = useTranslation('home');
   const isOffline = useIsOffline();
+  const isLargeText = useIsLargeText();
   const { id, name, online } = access.entrance;
   const status = useUnlockStatus(id);
 
@@ -29,7 +31,7 @@ export function OpenButton({ isProminent = false, ...access }: OpenButtonProps):
 
   const sharedProps = {
     size: isProminent ? 'large' : 'regular',
-    style: styles.button,
+    style: !isProminent && !isLargeText && styles.listButton,
     onPress: handlePress,
   } as const;
 
@@ -68,5 +70,6 @@ export function OpenButton({ isProminent = false, ...access }: OpenButtonProps):
 }
 
 const styles = StyleSheet.create({
-  button: { minWidth: 92 },
+  // Wide enough for every label, so that a change of state never reflows the row.
+  listButton: { minWidth: 96, paddingHorizontal: 6 },
 });

@@ -1,10 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { PermissionName } from '../../queries/permissions';
 import type { PermissionStatus } from '../../services/push/pushGateway';
-import { Button, Card, type IconName, IconTile, Row, StatusPill, Text } from '../ui';
+import { space } from '../../theme';
+import { Button, Card, type IconName, IconTile, StatusPill, Text } from '../ui';
+
+const MIN_INLINE_WIDTH = 360;
 
 const PERMISSION_ICONS: Record<PermissionName, IconName> = {
   notifications: 'notifications-outline',
@@ -26,39 +30,48 @@ export function PermissionCard({
   onRequest,
 }: PermissionCardProps): ReactElement {
   const { t } = useTranslation('auth');
+  const isStacked = useIsLargeText(MIN_INLINE_WIDTH);
   const title = t(`permissions.${name}.title`);
   const isGranted = status === 'granted';
 
+  const control =
+    status === 'undetermined' ? (
+      <Button
+        label={t('permissions.allow')}
+        accessibilityLabel={t('permissions.allowNamed', { name: title })}
+        onPress={onRequest}
+      />
+    ) : (
+      <StatusPill
+        label={t(`permissions.${status}`)}
+        tone={isGranted ? 'success' : 'neutral'}
+        icon={isGranted ? 'checkmark-circle' : undefined}
+      />
+    );
+
   return (
     <Card style={styles.card}>
-      <Row
-        title={title}
-        detail={isOptional ? t('permissions.optional') : t('permissions.required')}
-        leading={<IconTile icon={PERMISSION_ICONS[name]} tone={isGranted ? 'success' : 'accent'} />}
-        trailing={
-          status === 'undetermined' ? (
-            <Button
-              label={t('permissions.allow')}
-              accessibilityLabel={t('permissions.allowNamed', { name: title })}
-              onPress={onRequest}
-            />
-          ) : (
-            <StatusPill
-              label={t(`permissions.${status}`)}
-              tone={isGranted ? 'success' : 'neutral'}
-              icon={isGranted ? 'checkmark-circle' : undefined}
-            />
-          )
-        }
-      />
-      <Text variant="detail" color="textSecondary" style={styles.reason}>
+      <View style={styles.heading}>
+        <IconTile icon={PERMISSION_ICONS[name]} tone={isGranted ? 'success' : 'accent'} />
+        <View style={styles.names}>
+          <Text variant="bodyStrong">{title}</Text>
+          <Text variant="detail" color="textSecondary">
+            {t(isOptional ? 'permissions.optional' : 'permissions.required')}
+          </Text>
+        </View>
+        {!isStacked && control}
+      </View>
+      <Text variant="detail" color="textSecondary">
         {t(`permissions.${name}.reason`)}
       </Text>
+      {isStacked && <View style={styles.stackedControl}>{control}</View>}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 2 },
-  reason: { paddingHorizontal: 14, paddingBottom: 14 },
+  card: { gap: space.md },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  names: { flex: 1 },
+  stackedControl: { alignItems: 'flex-start' },
 });

@@ -74,7 +74,13 @@ export function Row({
         {isStacked && accessory}
       </View>
       {!isStacked && accessory}
-      {isSelected && <Icon name="checkmark-circle" size={24} color={colors.accentText} />}
+      {isSelected !== undefined && (
+        <Icon
+          name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+          size={24}
+          color={isSelected ? colors.accentText : colors.textSecondary}
+        />
+      )}
       {hasChevron && <Icon name="chevron-forward" size={18} color={colors.textSecondary} />}
     </>
   );

@@ -21,7 +21,7 @@ const TONE_ICONS: Record<Tone, IconName> = {
 };
 
 export function ToastHost({ isInModal = false }: { isInModal?: boolean }): ReactElement | null {
-  const { colors, tones, floatingShadow } = useTheme();
+  const { colors, scheme, tones, floatingShadow } = useTheme();
   const insets = useSafeAreaInsets();
   const toast = useToastStore((state) =>
     isInModal || state.modalHostCount === 0 ? state.toast : null,
@@ -46,7 +46,7 @@ export function ToastHost({ isInModal = false }: { isInModal?: boolean }): React
         style={[
           styles.toast,
           {
-            backgroundColor: colors.surfaceRaised,
+            backgroundColor: scheme === 'dark' ? colors.surfaceRaised : colors.surface,
             borderColor: colors.border,
             boxShadow: floatingShadow,
           },

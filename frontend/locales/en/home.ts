@@ -26,7 +26,7 @@ export default {
   dnd: {
     title: 'Do Not Disturb',
     on: "On · calls won't ring",
-    off: 'Calls ring on this phone',
+    off: 'Silence visitor calls',
     scheduled: 'Scheduled {{start}} – {{end}}',
   },
   cannotRing: {

@@ -4,7 +4,7 @@ export default {
   entrances: 'Entradas',
   open: 'Abrir',
   opened: 'Abierto',
-  offline: 'Sin conexión',
+  offline: 'Sin señal',
   openEntrance: 'Abrir {{name}}',
   entranceOpened: 'Abierto: {{name}}',
   entranceOffline: 'Sin conexión: {{name}}',
@@ -28,7 +28,7 @@ export default {
   dnd: {
     title: 'No molestar',
     on: 'Activado · las llamadas no suenan',
-    off: 'Las llamadas suenan aquí',
+    off: 'Silencia las llamadas',
     scheduled: 'Programado: {{start}} – {{end}}',
   },
   cannotRing: {

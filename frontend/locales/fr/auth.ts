@@ -13,7 +13,7 @@ export default {
     invalid: 'Saisissez une adresse e-mail valide.',
   },
   code: {
-    title: 'Consultez vos e-mails',
+    title: 'Saisissez le code',
     message:
       'Si {{email}} a reçu une invitation, un code à 6 chiffres arrive. Il est valable 10 minutes.',
     label: 'Code à 6 chiffres',

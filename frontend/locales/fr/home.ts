@@ -28,7 +28,7 @@ export default {
   dnd: {
     title: 'Ne pas déranger',
     on: 'Activé · les appels ne sonnent pas',
-    off: 'Les appels sonnent ici',
+    off: 'Couper la sonnerie',
     scheduled: 'Programmé\u00a0: {{start}} – {{end}}',
   },
   cannotRing: {
