@@ -23,7 +23,7 @@ export function EntryDetails({ entry }: { entry: Schemas['HistoryEntry'] }): Rea
   const { t } = useTranslation(['history', 'call']);
   const getErrorMessage = useErrorMessage();
   const { formatDateTime, formatUnit, timeZoneLabel } = useFormatters(entry.timezone);
-  const { icon, origin, actor, result } = useEntrySummary(entry);
+  const { icon, headline, actor, result } = useEntrySummary(entry);
   const { visitorMessage, replies, durationSeconds } = entry;
   const time = formatDateTime(entry.at);
 
@@ -65,7 +65,7 @@ export function EntryDetails({ entry }: { entry: Schemas['HistoryEntry'] }): Rea
       )}
       <RowGroup>
         <Row
-          title={origin}
+          title={headline}
           leading={<IconTile icon={icon} />}
           trailing={<StatusPill {...result} />}
         />

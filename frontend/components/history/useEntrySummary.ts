@@ -29,6 +29,8 @@ const TYPE_ICONS: Record<Schemas['HistoryType'], IconName> = {
 export interface EntrySummary {
   icon: IconName;
   origin: string;
+  /** `origin` in full, for the detail sheet. */
+  headline: string;
   actor: string;
   result: { label: string; tone: Tone };
 }
@@ -56,6 +58,7 @@ export function useEntrySummary(entry: HistoryEntry): EntrySummary {
   return {
     icon: TYPE_ICONS[entry.type],
     origin: t(`origins.${getOriginKey(entry)}`),
+    headline: t(`headlines.${getOriginKey(entry)}`),
     actor: getActor(),
     result: { label: t(`results.${entry.result}`), tone: RESULT_TONES[entry.result] },
   };

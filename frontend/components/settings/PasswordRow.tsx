@@ -8,18 +8,18 @@ import { useIsOffline } from '../../hooks/useIsOffline';
 import { useSetPassword } from '../../queries/account';
 import { useMe } from '../../queries/me';
 import { reportSuccess } from '../../services/feedback';
-import { Button, IconButton, Row, Sheet, Text, TextField } from '../ui';
+import { PasswordField } from '../auth/PasswordField';
+import { Button, Row, Sheet, Text } from '../ui';
 import { SettingIcon } from './Section';
 import { newPasswordFormSchema, PASSWORD_LENGTH } from './settingsSchemas';
 
 export function PasswordRow(): ReactElement {
-  const { t } = useTranslation(['settings', 'auth', 'common']);
+  const { t } = useTranslation(['settings', 'common']);
   const getErrorMessage = useErrorMessage();
   const isOffline = useIsOffline();
   const title = t(useMe().data?.hasPassword ? 'password.change' : 'password.set');
   const setPassword = useSetPassword();
   const [isEditing, setIsEditing] = useState(false);
-  const [isPasswordShown, setIsPasswordShown] = useState(false);
   const { control, handleSubmit, reset } = useForm({
     resolver: zodResolver(newPasswordFormSchema),
     defaultValues: { password: '' },
@@ -36,11 +36,6 @@ export function PasswordRow(): ReactElement {
     }),
   );
 
-  function resetSheet(): void {
-    setPassword.reset();
-    setIsPasswordShown(false);
-  }
-
   return (
     <>
       <Row
@@ -54,39 +49,24 @@ export function PasswordRow(): ReactElement {
         isVisible={isEditing}
         title={title}
         onClose={() => setIsEditing(false)}
-        onHidden={resetSheet}
+        onHidden={setPassword.reset}
       >
         <Text color="textSecondary">{t('password.description')}</Text>
         <Controller
           control={control}
           name="password"
           render={({ field: { ref, value, onChange }, fieldState }) => (
-            <TextField
+            <PasswordField
               ref={ref}
               label={t('password.label')}
               hint={t('password.hint', PASSWORD_LENGTH)}
               value={value}
               onChangeText={onChange}
               error={fieldState.invalid ? t('password.invalidLength', PASSWORD_LENGTH) : saveError}
-              icon="key-outline"
               autoFocus
-              secureTextEntry={!isPasswordShown}
               autoComplete="new-password"
               passwordRules={`minlength: ${PASSWORD_LENGTH.minLength};`}
-              autoCapitalize="none"
-              autoCorrect={false}
-              enterKeyHint="done"
               onSubmitEditing={() => savePassword()}
-              trailing={
-                <IconButton
-                  variant="plain"
-                  icon={isPasswordShown ? 'eye-off-outline' : 'eye-outline'}
-                  accessibilityLabel={t(
-                    isPasswordShown ? 'auth:password.hide' : 'auth:password.show',
-                  )}
-                  onPress={() => setIsPasswordShown(!isPasswordShown)}
-                />
-              }
             />
           )}
         />

@@ -18,6 +18,13 @@ export default {
     pass: 'Pass',
     pin: 'PIN',
   },
+  headlines: {
+    call: 'Visitor call',
+    app: 'Unlock from the app',
+    callUnlock: 'Unlock from a call',
+    pass: 'Pass scanned',
+    pin: 'PIN entered',
+  },
   you: 'You',
   visitor: 'Visitor',
   formerMember: 'Former member',

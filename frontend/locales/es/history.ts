@@ -20,6 +20,13 @@ export default {
     pass: 'Pase',
     pin: 'PIN',
   },
+  headlines: {
+    call: 'Llamada de una visita',
+    app: 'Apertura desde la app',
+    callUnlock: 'Apertura en una llamada',
+    pass: 'Pase escaneado',
+    pin: 'PIN introducido',
+  },
   you: 'Tú',
   visitor: 'Visita',
   formerMember: 'Antiguo miembro',

@@ -20,6 +20,13 @@ export default {
     pass: 'Pass',
     pin: 'Code',
   },
+  headlines: {
+    call: 'Appel d’un visiteur',
+    app: 'Ouverture depuis l’appli',
+    callUnlock: 'Ouverture en appel',
+    pass: 'Pass scanné',
+    pin: 'Code saisi',
+  },
   you: 'Vous',
   visitor: 'Visiteur',
   formerMember: 'Ancien membre',
