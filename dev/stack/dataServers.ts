@@ -56,11 +56,7 @@ function createPostgresError(databaseUrl: string, error: unknown): SetupError {
   );
 }
 
-async function executeDatabaseCommand(
-  databaseUrl: string,
-  createStatement: (identifier: string) => string,
-): Promise<void> {
-  const statement = createStatement(pg.escapeIdentifier(getDatabaseName(databaseUrl)));
+async function executeDatabaseCommand(databaseUrl: string, statement: string): Promise<void> {
   try {
     await executeSql(replaceDatabase(databaseUrl, 'postgres'), statement);
   } catch (error) {
@@ -69,18 +65,20 @@ async function executeDatabaseCommand(
 }
 
 export async function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
+  const identifier = pg.escapeIdentifier(getDatabaseName(databaseUrl));
   try {
     await executeSql(databaseUrl, 'SELECT 1');
   } catch (error) {
     if (!(error instanceof pg.DatabaseError) || error.code !== MISSING_DATABASE_CODE) {
       throw createPostgresError(databaseUrl, error);
     }
-    await executeDatabaseCommand(databaseUrl, (name) => `CREATE DATABASE ${name}`);
+    await executeDatabaseCommand(databaseUrl, `CREATE DATABASE ${identifier}`);
   }
 }
 
 export async function recreateDatabase(databaseUrl: string): Promise<void> {
-  await executeDatabaseCommand(databaseUrl, (name) => `DROP DATABASE IF EXISTS ${name} (FORCE)`);
+  const identifier = pg.escapeIdentifier(getDatabaseName(databaseUrl));
+  await executeDatabaseCommand(databaseUrl, `DROP DATABASE IF EXISTS ${identifier} (FORCE)`);
   await createDatabaseIfMissing(databaseUrl);
 }
 
