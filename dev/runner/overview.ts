@@ -74,7 +74,7 @@ export function createOverview(
   ].filter((link): link is Link => Boolean(link.url));
   const steps = [
     `Open the app and ask for a code as ${logins[0]?.email}. It appears below.`,
-    'Open the lobby panel in a second window and call 4B.',
+    'Open the lobby panel and call 4B.',
     'Accept the call in the app, tap Unlock and watch the Lobby door below.',
   ];
   return { links, steps, password: manifest.password, logins, properties };

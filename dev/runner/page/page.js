@@ -6,6 +6,12 @@ const DOOR_STATES = {
   offline: ['Offline', 'warning'],
 };
 
+// The app and the panel open side by side, each at the size of its device.
+const WINDOW_FEATURES_BY_PATH = {
+  '/invite': 'popup,left=0,width=390,height=844',
+  '/panel/': 'popup,left=410,width=1024,height=768',
+};
+
 const renderedValues = new Map();
 
 function createElement(tagName, properties, ...children) {
@@ -20,7 +26,15 @@ function createRow(title, detail, ...actions) {
 }
 
 function createLink(label, href) {
-  return href && createElement('a', { className: 'button', href, target: '_blank' }, label);
+  if (!href) return null;
+  const link = createElement('a', { className: 'button', href, target: '_blank' }, label);
+  const windowFeatures = WINDOW_FEATURES_BY_PATH[link.pathname];
+  if (windowFeatures) {
+    link.addEventListener('click', (event) => {
+      if (window.open(href, '_blank', windowFeatures)) event.preventDefault();
+    });
+  }
+  return link;
 }
 
 function createCopyButton(label, value, className) {
