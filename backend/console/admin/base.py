@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from typing import TYPE_CHECKING, Any, ClassVar, TypeVar
 
 from django import forms
-from django.contrib import messages
+from django.contrib import admin, messages
 from django.db import transaction
 from django.db.models import QuerySet
 from django.http import Http404, HttpRequest, HttpResponse, HttpResponseRedirect
@@ -41,6 +41,7 @@ class ListAdmin(ModelAdmin[ModelT]):
 
     change_list_template = "console/list.html"
     actions = None
+    show_facets = admin.ShowFacets.NEVER
     list_per_page = 50
     show_full_result_count = False
 
@@ -61,6 +62,12 @@ class ListAdmin(ModelAdmin[ModelT]):
         """Django's default accepts any field, so `?code__startswith=` would reveal a PIN."""
         filters = [getattr(entry, "parameter_name", None) for entry in self.list_filter]
         return lookup in [*filters, *self.allowed_lookups]
+
+    def get_search_results(
+        self, request: HttpRequest, queryset: QuerySet[ModelT], search_term: str
+    ) -> tuple[QuerySet[ModelT], bool]:
+        """Django's autocomplete view passes on NUL characters, which PostgreSQL refuses."""
+        return super().get_search_results(request, queryset, search_term.replace("\0", ""))
 
     def has_view_permission(self, request: HttpRequest, obj: ModelT | None = None) -> bool:
         return True

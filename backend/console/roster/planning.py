@@ -165,6 +165,17 @@ class RosterPlanner:
         return emails_without_role - plan.members_by_email.keys()
 
     def infer_role(self, plan: UnitPlan) -> Role:
+        unit_key = plan.unit.name.lower()
+        is_holder_listed = any(
+            plan.holder_email in self.emails_by_unit_and_role[unit_key, role]
+            for role in ("", Role.HOLDER)
+        )
+        if plan.holder_email and not is_holder_listed:
+            # A new tenant must not join the previous household and see its history.
+            raise ValidationError(
+                f"The holder of {plan.unit} is {plan.holder_email}. If this person lives with "
+                "them, give them the role household. If they replace them, move the unit out first."
+            )
         if self.has_holder(plan):
             return Role.HOUSEHOLD
         if len(self.list_holder_candidates(plan)) > 1:

@@ -68,12 +68,12 @@ def render_errors(request: HttpRequest, report: ImportReport) -> HttpResponse:
 
 def describe_changes(report: ImportReport) -> str:
     counts = report.count_actions()
-    parts = [
-        format_count(report.new_unit_count, "new unit"),
-        format_count(counts[Action.INVITE], "invitation"),
-        format_count(counts[Action.UPDATE_ACCESS], "access change"),
-    ]
-    return ", ".join(parts)
+    counts_by_noun = {
+        "new unit": report.new_unit_count,
+        "invitation": counts[Action.INVITE],
+        "access change": counts[Action.UPDATE_ACCESS],
+    }
+    return ", ".join(format_count(count, noun) for noun, count in counts_by_noun.items() if count)
 
 
 def preview_roster(request: HttpRequest) -> HttpResponse:

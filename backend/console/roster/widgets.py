@@ -47,6 +47,8 @@ class UnitWidget(TextWidget):
     def clean(self, value: str, row: Any = None, **kwargs: Any) -> str:
         if not value:
             raise ValueError("The unit is empty. Write it on every row.")
+        if not fold_text(value):
+            raise ValueError("The unit has no letter or digit. Delete this row, or name the unit.")
         if SCIENTIFIC_NOTATION_PATTERN.fullmatch(value):
             raise ValueError(
                 f"The spreadsheet made the unit the number {value}. {TEXT_FORMAT_HINT}"

@@ -29,6 +29,14 @@ def test_created_manager_can_sign_in(monkeypatch, browser):
     assert sign_in(browser, " ADA@example.com").url == "/console/"
 
 
+def test_create_manager_takes_over_the_named_property(monkeypatch, building):
+    arguments = ["ada@example.com", "--password-stdin", "--property", building.name]
+
+    run_create_manager(monkeypatch, PASSWORD, *arguments)
+
+    assert building.managers.get().email == "ada@example.com"
+
+
 @pytest.mark.parametrize(
     ("stdin", "arguments", "message"),
     [

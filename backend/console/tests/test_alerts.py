@@ -51,7 +51,7 @@ def test_simultaneous_outages_share_a_mail(building, mailoutbox):
     assert [mail.subject for mail in mailoutbox] == ["Offline at Cedar Court: Lobby door, Gate"]
 
 
-def test_only_the_property_s_managers_are_mailed(mailoutbox):
+def test_only_the_property_managers_are_mailed(mailoutbox):
     sign_in_manager(factories.create_property("Elsewhere"))
 
     run_alerts(offline_seconds=300)
@@ -60,7 +60,7 @@ def test_only_the_property_s_managers_are_mailed(mailoutbox):
 
 
 @pytest.mark.parametrize(("locale", "prefix"), [("es", "Sin conexión"), ("fr", "Hors ligne")])
-def test_alert_is_in_the_manager_s_language(mailoutbox, locale, prefix):
+def test_alert_is_in_the_manager_language(mailoutbox, locale, prefix):
     User.objects.update(locale=locale)
 
     run_alerts(offline_seconds=300)

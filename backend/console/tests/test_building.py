@@ -48,6 +48,10 @@ def test_finished_setup_is_hidden(manager, panel, holder):
     assert "Set up your property" not in read_text(manager.get("/console/"))
 
 
+def test_unknown_address_shows_the_console_404_page(manager):
+    assert "There is nothing at this address" in read_text(manager.get("/console/unknown/"))
+
+
 def test_overview_counts_today_in_the_property_time_zone(manager, unit, door, holder, time_machine):
     time_machine.move_to(timezone.now().replace(hour=12), tick=False)
     create_call(unit, door)

@@ -32,6 +32,14 @@ def test_malformed_unit_is_a_form_error(manager):
     assert manager.post("/console/members/add/", {"unit": "x"}).context["form"].has_error("unit")
 
 
+def test_unit_picker_ignores_a_nul_character(manager, unit):
+    query = {"app_label": "properties", "model_name": "tenancy", "field_name": "unit"}
+
+    response = manager.get("/console/autocomplete/", {**query, "term": "4\0b"})
+
+    assert response.json()["results"] == [{"id": str(unit.id), "text": "4B"}]
+
+
 def test_second_holder_is_refused(manager, unit, holder):
     assert "is the holder of 4B" in read_text(invite(manager, unit))
 
@@ -74,7 +82,7 @@ def test_resend_mails_the_invitation_and_extends_it(manager, unit, mailoutbox):
     assert Membership.objects.get().invite_expires_at > invitation.invite_expires_at
 
 
-def test_bulk_resend_mails_only_this_property_s_invitations(manager, unit, holder, mailoutbox):
+def test_bulk_resend_mails_only_this_property_invitations(manager, unit, holder, mailoutbox):
     invitation = factories.create_membership(unit, role="household", status="invited")
     foreign_unit = factories.create_unit(factories.create_property("Elsewhere"))
     factories.create_membership(foreign_unit, status="invited")

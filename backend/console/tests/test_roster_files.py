@@ -71,7 +71,7 @@ def test_unusable_file_is_refused_with_its_cause(message):
         read_roster(REFUSED_FILES[message])
 
 
-def test_row_numbers_are_the_spreadsheet_s():
+def test_row_numbers_match_the_spreadsheet():
     assert [row[0] for row in read_roster(EQUIVALENT_FILES["title row"]).rows] == ["4", "5"]
 
 

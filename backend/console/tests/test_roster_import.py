@@ -81,7 +81,7 @@ def test_existing_account_keeps_its_name_and_password(manager):
     assert (saved_user.display_name, saved_user.password) == ("Annie", user.password)
 
 
-def test_listed_entrances_replace_a_member_s_grant(manager, building, holder):
+def test_listed_entrances_replace_a_member_grant(manager, building, holder):
     factories.create_entrance(building, "Gate, north")
     factories.create_entrance(building, "Gym")
 
@@ -96,6 +96,7 @@ def test_listed_entrances_replace_a_member_s_grant(manager, building, holder):
         ("1,ana", 2, "not an e-mail address"),
         ("1,a@example.com; b@example.com", 2, "more than one e-mail"),
         (",a@example.com", 2, "unit is empty"),
+        ("---", 2, "no letter or digit"),
         ("1,,Ana", 2, "e-mail is empty"),
         ("#REF!,a@example.com", 2, "spreadsheet error"),
         ("4.00E+02,a@example.com", 2, "made the unit the number"),
@@ -119,9 +120,13 @@ def test_bad_row_is_reported_by_number(manager, rows, row_number, message):
 
 
 def test_current_members_count_toward_the_limit(manager, member):
-    rows = "".join(f"4B,{number}@example.com\n" for number in range(5))
+    rows = "".join(f"4B,{number}@example.com,,household\n" for number in range(5))
 
     assert [e.row_number for e in preview_roster(manager, HEADER + rows).context["errors"]] == ["6"]
+
+
+def test_new_address_without_a_role_in_an_occupied_unit_is_ambiguous(manager, holder):
+    assert "If they replace them" in read_text(preview_roster(manager, f"{HEADER}4B,a@example.com"))
 
 
 def test_unit_that_lost_its_zeros_is_ambiguous(manager, building):

@@ -7,6 +7,7 @@ from django.core.exceptions import ValidationError
 from django.core.management.base import BaseCommand, CommandError, CommandParser
 
 from accounts.models import User, normalize_email
+from properties.models import Property
 
 
 def prompt_for_password() -> str:
@@ -24,6 +25,7 @@ class Command(BaseCommand):
     def add_arguments(self, parser: CommandParser) -> None:
         parser.add_argument("email")
         parser.add_argument("--name", default="", help="The display name.")
+        parser.add_argument("--property", help="The name of an existing property to manage.")
         parser.add_argument(
             "--password-stdin",
             action="store_true",
@@ -35,6 +37,9 @@ class Command(BaseCommand):
         user = User.objects.filter(email=email).first() or User(email=email)
         if not user.is_active:
             raise CommandError(f"The account {email} is being deleted.")
+        properties = Property.objects.filter(name=options["property"])
+        if options["property"] and (match_count := properties.count()) != 1:
+            raise CommandError(f"--property must match 1 property, but matches {match_count}.")
         if options["password_stdin"]:
             password = sys.stdin.readline().rstrip("\r\n")
         else:
@@ -48,4 +53,5 @@ class Command(BaseCommand):
         except ValidationError as error:
             raise CommandError(" ".join(error.messages)) from error
         user.save()
+        user.managed_properties.add(*properties)
         self.stdout.write(f"{email} can now sign in at /console/.")

@@ -180,6 +180,7 @@ a.row-text:hover strong {
   font-size: 28px;
 }
 .empty p {
+  text-wrap: balance;
   max-width: 380px;
   color: var(--textSecondary);
 }

@@ -156,4 +156,7 @@ input::file-selector-button {
   .toggle {
     min-height: 44px;
   }
+  .toggle ~ .hint {
+    margin-top: -14px;
+  }
 }

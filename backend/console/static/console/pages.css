@@ -123,6 +123,11 @@ a.metric:hover {
   .dialog {
     margin-top: 0;
   }
+  .metric:last-child:nth-child(odd),
+  .filters .button {
+    grid-column: 1 / -1;
+    margin-top: 0;
+  }
   .steps .button {
     width: 100%;
   }

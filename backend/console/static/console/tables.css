@@ -40,6 +40,9 @@
   background: color-mix(in srgb, var(--accentText) var(--tint), transparent);
   color: var(--accentText);
 }
+.chips:not(:has(a)) {
+  display: none;
+}
 .pagination {
   display: flex;
   flex-wrap: wrap;
@@ -159,6 +162,17 @@ td .cell strong {
   .card tbody:first-of-type tr:first-child {
     border-top: 0;
   }
+  .chips {
+    flex-wrap: nowrap;
+    overflow-x: auto;
+    white-space: nowrap;
+  }
+  .card tbody tr > td:empty {
+    display: none;
+  }
+  .card tbody tr > :is(th, td):first-child {
+    padding: 3px 16px 6px;
+  }
   .card tbody tr > :is(th, td) {
     display: flex;
     align-items: center;
@@ -170,6 +184,9 @@ td .cell strong {
   }
   .card tbody td:not(:first-child) {
     text-align: right;
+  }
+  .card td.field-role:not(:first-child)::before {
+    text-transform: capitalize;
   }
   .card td:not(:first-child)::before {
     content: attr(data-label);
