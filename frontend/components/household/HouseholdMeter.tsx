@@ -32,7 +32,7 @@ export function HouseholdMeter({ household }: { household: Schemas['Household'] 
         <Text variant="bodyStrong">{formatUnit(household.unitName)}</Text>
         {hasMeter && (
           <Text variant="detail" color="textSecondary">
-            {t('count', { memberCount, limit: memberLimit })}
+            {t('count', { count: memberCount, limit: memberLimit })}
           </Text>
         )}
       </View>

@@ -1,6 +1,7 @@
 export default {
   title: 'Household',
-  count: '{{memberCount}} of {{limit}} members',
+  count_one: '{{count}} of {{limit}} members',
+  count_other: '{{count}} of {{limit}} members',
   explanation: "Everyone's phone rings. The first to answer takes the call.",
   readOnly: 'Only the account holder can invite or remove people.',
   staffReadOnly: 'Your property manager decides who is on this list.',

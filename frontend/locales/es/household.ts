@@ -2,7 +2,8 @@ import type en from '../en/household';
 
 export default {
   title: 'Hogar',
-  count: '{{memberCount}} de {{limit}} miembros',
+  count_one: '{{count}} de {{limit}} miembros',
+  count_other: '{{count}} de {{limit}} miembros',
   explanation: 'Suenan todos los teléfonos. Quien conteste primero atiende la llamada.',
   readOnly: 'Solo el titular puede invitar o quitar a personas.',
   staffReadOnly: 'El administrador decide quién está en esta lista.',

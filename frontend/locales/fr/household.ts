@@ -2,7 +2,8 @@ import type en from '../en/household';
 
 export default {
   title: 'Foyer',
-  count: '{{memberCount}} sur {{limit}} membres',
+  count_one: '{{count}} membre sur {{limit}}',
+  count_other: '{{count}} membres sur {{limit}}',
   explanation: 'Tous les téléphones sonnent. Le premier qui répond prend l’appel.',
   readOnly: 'Seul le titulaire peut inviter ou retirer des membres.',
   staffReadOnly: 'Votre gestionnaire décide qui figure sur cette liste.',
