@@ -54,7 +54,12 @@ const withoutLibraryMessagingService: ConfigPlugin = (config) =>
     const otherServices = (application.service ?? []).filter(
       (service) => service.$['android:name'] !== LIBRARY_MESSAGING_SERVICE,
     );
-    const removal = { 'android:name': LIBRARY_MESSAGING_SERVICE, 'tools:node': 'remove' };
+    const removal = {
+      'android:name': LIBRARY_MESSAGING_SERVICE,
+      'tools:node': 'remove',
+      // The release lint cannot resolve the Firebase superclass from the app's classpath.
+      'tools:ignore': 'Instantiatable',
+    };
     application.service = [...otherServices, { $: removal }];
     return modConfig;
   });
