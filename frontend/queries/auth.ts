@@ -13,7 +13,7 @@ export function useSignIn(): UseMutationResult<void, Error, Credentials> {
 }
 
 export function useSignOut(): UseMutationResult<void, Error, void> {
-  return useMutation({
+  return useMutation<void, Error>({
     mutationFn: signOut,
     onError: reportFailure,
   });

@@ -71,5 +71,5 @@ export function OpenButton({ isProminent = false, ...access }: OpenButtonProps):
 
 const styles = StyleSheet.create({
   // Wide enough for every label, so that a change of state never reflows the row.
-  listButton: { minWidth: 96, paddingHorizontal: 6 },
+  listButton: { minWidth: 100, paddingHorizontal: 6 },
 });

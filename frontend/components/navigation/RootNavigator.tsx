@@ -9,6 +9,7 @@ import { restoreSession } from '../../services/session';
 import { useIsCallVisible } from '../../stores/call';
 import { useSessionStore } from '../../stores/session';
 import { useTheme } from '../../theme';
+import { GuestArrivalPrompt } from '../passes/GuestArrivalPrompt';
 import { FailureScreen } from './FailureScreen';
 
 const SIGNED_IN_ROUTES = ['(tabs)', 'invitations', 'settings', 'passes/new', 'passes/[id]'];
@@ -43,6 +44,7 @@ export function RootNavigator(): ReactElement | null {
             <Stack.Screen name="(auth)" />
           </Stack.Protected>
         </Stack>
+        {status === 'signedIn' && <GuestArrivalPrompt />}
       </View>
     </ThemeProvider>
   );

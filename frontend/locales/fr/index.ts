@@ -5,7 +5,8 @@ import errors from './errors';
 import history from './history';
 import home from './home';
 import household from './household';
+import passes from './passes';
 import ringTest from './ringTest';
 import settings from './settings';
 
-export default { auth, call, common, errors, history, home, household, ringTest, settings };
+export default { auth, call, common, errors, history, home, household, passes, ringTest, settings };
