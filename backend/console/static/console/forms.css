@@ -152,11 +152,11 @@ input::file-selector-button {
   :is(.field, .search) :is(input, select) {
     font-size: 16px;
   }
-  .field fieldset label,
-  .toggle {
+  .field fieldset label {
     min-height: 44px;
   }
-  .toggle ~ .hint {
-    margin-top: -14px;
+  .toggle {
+    margin-block: -10px;
+    padding-block: 12px;
   }
 }
