@@ -9,6 +9,7 @@ import { createFakeQuickActions } from '../fakes/fakeQuickActions';
 import { createBrowserConnectivity } from './browserConnectivity';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { createBrowserLocationProvider } from './browserLocationProvider';
+import { createBrowserSharing } from './browserSharing';
 import { createBrowserMediaEngine } from './media/browserMediaEngine';
 
 // A page needs a landmark, which a phone screen does not have.
@@ -24,6 +25,7 @@ registerApp({
   connectivity: createBrowserConnectivity(),
   location: createBrowserLocationProvider(),
   quickActions: createFakeQuickActions(),
+  sharing: createBrowserSharing(),
   DateTimePicker: BrowserDateTimePicker,
   openSystemSettings: async () => window.alert('On a phone, this opens the system settings.'),
   ...selectFakeServer(window.location.search),

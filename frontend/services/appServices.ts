@@ -7,6 +7,7 @@ import type { LocationProvider } from './location/locationProvider';
 import type { MediaEngine } from './media/mediaEngine';
 import type { PushGateway } from './push/pushGateway';
 import type { QuickActions } from './quickActions/quickActions';
+import type { Sharing } from './sharing/sharing';
 import type { KeyValueStorage } from './storage/keyValueStorage';
 
 /** Everything that differs between a phone, the browser preview and a test. */
@@ -21,6 +22,7 @@ export interface AppServices {
   connectivity: Connectivity;
   location: LocationProvider;
   quickActions: QuickActions;
+  sharing: Sharing;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   openSystemSettings: () => Promise<void>;
 }

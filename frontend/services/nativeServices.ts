@@ -8,6 +8,7 @@ import { NativeDateTimePicker } from './dateTimePicker/NativeDateTimePicker';
 import { createExpoLocationProvider } from './location/expoLocationProvider';
 import { createNativeMediaEngine } from './media/nativeMediaEngine';
 import { createExpoQuickActions } from './quickActions/expoQuickActions';
+import { createNativeSharing } from './sharing/nativeSharing';
 import { createSecureTokenStore } from './storage/secureTokenStore';
 import { createSqliteCacheStorage } from './storage/sqliteCacheStorage';
 
@@ -28,6 +29,7 @@ export function createNativeServices(): Omit<AppServices, 'pushGateway'> {
     connectivity: createNetInfoConnectivity(),
     location: createExpoLocationProvider(),
     quickActions: createExpoQuickActions(),
+    sharing: createNativeSharing(),
     DateTimePicker: NativeDateTimePicker,
     openSystemSettings: openSettings,
   };

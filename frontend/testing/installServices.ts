@@ -33,17 +33,23 @@ export interface InstallOptions {
 
 let stopFunctions: (() => void)[] = [];
 
-function resetApp(): void {
+function stopServices(): void {
   stopFunctions.forEach((stop) => stop());
   stopFunctions = [];
+}
+
+function resetApp(): void {
+  stopServices();
   queryClient.clear();
   resetUnlockStatuses();
   resetEntranceUsage();
   dismissToast();
 }
 
-afterEach(() => {
+afterEach(async () => {
   cleanup();
+  // A request left pending would otherwise reach its timeout during a later test.
+  await act(async () => stopServices());
   resetApp();
 });
 
@@ -73,6 +79,12 @@ export function installServices(options: InstallOptions = {}) {
     quickActions: createFakeQuickActions(),
     DateTimePicker: StubDateTimePicker,
     openSystemSettings: jest.fn(),
+    sharing: {
+      walletProvider: 'apple',
+      shareText: jest.fn(async () => undefined),
+      shareImage: jest.fn(async () => undefined),
+      openWallet: jest.fn(async () => undefined),
+    },
     ...options.services,
   };
   bindServices(services);
@@ -83,7 +95,12 @@ export function installServices(options: InstallOptions = {}) {
   useSessionStore.setState(
     isSignedIn ? { status: 'signedIn', session: SESSION } : { status: 'signedOut', session: null },
   );
-  stopFunctions = [startLocalization(), startLiveEvents(), startDataSync()];
+  stopFunctions = [
+    startLocalization(),
+    startLiveEvents(),
+    startDataSync(),
+    server.abortPendingRequests,
+  ];
 
   return {
     server,

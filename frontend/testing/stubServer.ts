@@ -51,6 +51,7 @@ async function respondFromRoutes(routes: Routes, request: RecordedRequest): Prom
 /** Answers from `routes`, or passes requests to `fetch`. It always serves the event stream. */
 export function createStubServer(routes: Routes, fetch?: Fetch) {
   let streamController: ReadableStreamDefaultController<Uint8Array> | undefined;
+  const abortFunctions: (() => void)[] = [];
 
   const server = {
     requests: [] as RecordedRequest[],
@@ -66,11 +67,19 @@ export function createStubServer(routes: Routes, fetch?: Fetch) {
       }
       const recordedRequest = await recordRequest(request);
       server.requests.push(recordedRequest);
-      if (fetch) return fetch(request, init);
       return new Promise((resolve, reject) => {
-        init.signal.addEventListener('abort', () => reject(new Error('Request aborted')));
-        respondFromRoutes(routes, recordedRequest).then(resolve, reject);
+        const abortRequest = () => reject(new Error('Request aborted'));
+        init.signal.addEventListener('abort', abortRequest);
+        abortFunctions.push(abortRequest);
+        (fetch?.(request, init) ?? respondFromRoutes(routes, recordedRequest)).then(
+          resolve,
+          reject,
+        );
       });
+    },
+
+    abortPendingRequests(): void {
+      abortFunctions.forEach((abortRequest) => abortRequest());
     },
 
     sendEvent(event: StreamEvent): void {
