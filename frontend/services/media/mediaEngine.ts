@@ -16,8 +16,14 @@ export interface Microphone {
   close(): void;
 }
 
+export interface SendParameters {
+  encodings: { active?: boolean }[];
+}
+
 export interface TrackSender {
   replaceTrack(track: MediaTrack | null): Promise<void>;
+  getParameters(): SendParameters;
+  setParameters(parameters: SendParameters): Promise<void>;
 }
 
 export interface PeerConnectionEvents {
@@ -32,7 +38,7 @@ export interface PeerConnection {
     'new' | 'connecting' | 'connected' | 'disconnected' | 'failed' | 'closed';
   addTransceiver(
     kind: 'audio' | 'video',
-    init: { direction: 'sendrecv' | 'recvonly' },
+    init: { direction: 'sendrecv' | 'recvonly'; sendEncodings?: { active: boolean }[] },
   ): { sender: TrackSender };
   createOffer(): Promise<{ sdp?: string }>;
   setLocalDescription(description: { type: 'offer'; sdp: string }): Promise<void>;

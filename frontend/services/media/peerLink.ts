@@ -38,7 +38,11 @@ export function openPeerLink(options: PeerLinkOptions): PeerLink {
     options.sendSignal({ kind: 'candidate', connectionId, candidate }).catch(ignoreCandidateError);
   });
 
-  const { sender } = connection.addTransceiver('audio', { direction: 'sendrecv' });
+  // Native libwebrtc records and sends the microphone on an active encoding even without a track.
+  const { sender } = connection.addTransceiver('audio', {
+    direction: 'sendrecv',
+    sendEncodings: [{ active: false }],
+  });
   if (options.hasCamera) connection.addTransceiver('video', { direction: 'recvonly' });
 
   function reportError(): void {
@@ -48,9 +52,22 @@ export function openPeerLink(options: PeerLinkOptions): PeerLink {
   // ICE needs only one working pair, and reports `failed` by itself when it has none.
   function ignoreCandidateError(): void {}
 
-  async function sendOffer(): Promise<void> {
+  async function createLocalOffer(): Promise<string> {
     const { sdp = '' } = await connection.createOffer();
     await connection.setLocalDescription({ type: 'offer', sdp });
+    return sdp;
+  }
+
+  async function startSending(track: MediaTrack): Promise<void> {
+    // setLocalDescription replaces the sender's parameters.
+    await localOffer;
+    await sender.replaceTrack(track);
+    const parameters = sender.getParameters();
+    for (const encoding of parameters.encodings) encoding.active = true;
+    await sender.setParameters(parameters);
+  }
+
+  async function sendOffer(sdp: string): Promise<void> {
     if (!isClosed) await options.sendSignal({ kind: 'offer', connectionId, sdp });
     localCandidates.flush();
   }
@@ -73,7 +90,8 @@ export function openPeerLink(options: PeerLinkOptions): PeerLink {
     if (!isClosed) options.onStateChange(connection.connectionState);
   });
 
-  sendOffer().catch(reportError);
+  const localOffer = createLocalOffer();
+  localOffer.then(sendOffer).catch(reportError);
 
   return {
     receiveSignal(signal) {
@@ -82,7 +100,7 @@ export function openPeerLink(options: PeerLinkOptions): PeerLink {
       if (signal.kind === 'candidate' && signal.candidate) remoteCandidates.add(signal.candidate);
     },
     sendTrack(track) {
-      sender.replaceTrack(track).catch(reportError);
+      startSending(track).catch(reportError);
     },
     close() {
       isClosed = true;

@@ -135,13 +135,21 @@ describe('the microphone', () => {
     expect(engine.openMicrophones.size).toBe(0);
   });
 
+  it('has an inactive encoding during the ring', async () => {
+    const { engine } = await createConnectedSession();
+
+    expect(engine.latestConnection.isSendingAudio).toBe(false);
+  });
+
   it('is sent on the negotiated connection once the call is won', async () => {
     const { session, engine } = await createConnectedSession();
 
     session.startConversation();
     await advanceTime(0);
 
-    expect(engine.connections).toMatchObject([{ sentTrack: { kind: 'audio', enabled: true } }]);
+    expect(engine.connections).toMatchObject([
+      { sentTrack: { kind: 'audio', enabled: true }, isSendingAudio: true },
+    ]);
   });
 
   it('is sent muted when mute preceded it', async () => {
@@ -211,7 +219,10 @@ describe('failures', () => {
     engine.latestConnection.changeState('failed');
     await advanceTime(0);
 
-    expect(engine.connections[1]?.sentTrack).toMatchObject({ kind: 'audio' });
+    expect(engine.connections[1]).toMatchObject({
+      sentTrack: { kind: 'audio' },
+      isSendingAudio: true,
+    });
   });
 
   it('keeps a connection that recovers within 3 s', async () => {

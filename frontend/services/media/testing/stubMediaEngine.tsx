@@ -17,11 +17,23 @@ export class StubPeerConnection implements PeerConnection {
   readonly remoteCandidates: IceCandidate[] = [];
   remoteSdp: string | null = null;
   sentTrack: MediaTrack | null = null;
+  isSendingAudio = false;
   private readonly listeners = new Map<string, (event: never) => void>();
 
-  addTransceiver(kind: string, { direction }: { direction: string }): { sender: TrackSender } {
+  addTransceiver(
+    ...[kind, { direction, sendEncodings }]: Parameters<PeerConnection['addTransceiver']>
+  ): { sender: TrackSender } {
     this.transceivers.push(`${kind}:${direction}`);
-    return { sender: { replaceTrack: async (track) => void (this.sentTrack = track) } };
+    if (kind === 'audio') this.isSendingAudio = sendEncodings?.[0]?.active ?? true;
+    return {
+      sender: {
+        replaceTrack: async (track) => void (this.sentTrack = track),
+        getParameters: () => ({ encodings: [{ active: this.isSendingAudio }] }),
+        setParameters: async ({ encodings }) => {
+          this.isSendingAudio = encodings[0]?.active ?? true;
+        },
+      },
+    };
   }
 
   async createOffer(): Promise<{ sdp: string }> {
