@@ -1,0 +1,1 @@
+export { NewPassScreen as default } from '../../components/passes/NewPassScreen';

@@ -1,0 +1,86 @@
+import type { Schemas } from '@lintel/api-client';
+import { millisecondsInMinute } from 'date-fns/constants';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { useNow } from '../../hooks/useNow';
+import { queryClient } from '../../queries/queryClient';
+import { getServices } from '../../services/appServices';
+import { reportFailure } from '../../services/feedback';
+import { advancePass, isLiveStatus } from '../../services/passes/passStatus';
+import { buildShareMessage } from '../../services/passes/passText';
+import { useSessionStore } from '../../stores/session';
+import { Button, NavigationHeader, OfflineBanner, Screen, Text } from '../ui';
+import { PassActions } from './PassActions';
+import { PassActivity } from './PassActivity';
+import { PassCard } from './PassCard';
+import { RevokeButton } from './RevokeButton';
+import { TimeZoneNote } from './TimeZoneNote';
+import { usePassText } from './usePassText';
+
+interface PassDetailsProps {
+  fetchedPass: Schemas['Pass'];
+  refetchPass: () => Promise<unknown>;
+}
+
+export function PassDetails({ fetchedPass, refetchPass }: PassDetailsProps): ReactElement {
+  const nowMs = useNow(millisecondsInMinute);
+  const pass = advancePass(fetchedPass, nowMs);
+  const context = usePassText(pass.timezone);
+  const { t } = context;
+  const isOffline = useIsOffline();
+  const isOwnPass = useSessionStore(({ session }) => session?.userId === pass.createdBy);
+  const isLive = isLiveStatus(pass.status);
+  const notes = [
+    !isOwnPass && pass.createdByName && t('detail.createdBy', { name: pass.createdByName }),
+    isLive && pass.walletSaved && t('detail.walletSaved'),
+  ].filter(Boolean);
+
+  function sharePass(): void {
+    getServices().sharing.shareText(buildShareMessage(pass, context)).catch(reportFailure);
+  }
+
+  const footer = isLive ? (
+    <Button
+      label={t('actions.share')}
+      icon="share-outline"
+      variant="solid"
+      size="large"
+      onPress={sharePass}
+    />
+  ) : (
+    !pass.isDelivery && (
+      <Button
+        label={t('detail.duplicate')}
+        icon="refresh"
+        variant="solid"
+        size="large"
+        isDisabled={isOffline}
+        onPress={() => router.replace(`/passes/new?templateId=${pass.id}`)}
+      />
+    )
+  );
+
+  return (
+    <Screen
+      header={<NavigationHeader title={t(`detail.title.${pass.kind}`)} />}
+      footer={footer}
+      onRefresh={() =>
+        Promise.all([refetchPass(), queryClient.invalidateQueries({ queryKey: ['history'] })])
+      }
+    >
+      <OfflineBanner />
+      <PassCard pass={pass} nowMs={nowMs} />
+      <TimeZoneNote timeZone={pass.timezone} />
+      {isLive && <PassActions pass={pass} />}
+      {notes.length > 0 && (
+        <Text variant="detail" color="textSecondary" align="center">
+          {notes.join(' · ')}
+        </Text>
+      )}
+      <RevokeButton pass={pass} />
+      <PassActivity passId={pass.id} />
+    </Screen>
+  );
+}
