@@ -11,7 +11,7 @@ def check_liveness(request: HttpRequest) -> HttpResponse:
 
 def check_readiness(request: HttpRequest) -> HttpResponse:
     try:
-        # The pool checks a connection before it hands it out.
+        # The database backend checks each connection that it takes from the pool.
         connection.ensure_connection()
         get_redis().ping()
     except OUTAGE_ERRORS as error:

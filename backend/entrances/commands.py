@@ -48,11 +48,14 @@ def report_outcome(
         raise ApiError(409, ErrorCode.COMMAND_EXPIRED, f"Command {event.id} was never claimed.")
     result = RESULT_BY_OUTCOME[outcome]
     unreported_row = UnlockEvent.objects.filter(id=event.id, outcome="")
-    if not unreported_row.update(outcome=outcome, result=result, pulse_id=pulse_id):
-        return
+    if unreported_row.update(outcome=outcome, result=result, pulse_id=pulse_id):
+        event.result = result.value
+    else:
+        # The gateway repeats a report that got no response, which may have notified nobody.
+        event.refresh_from_db(fields=["result"])
     key = build_result_key(event.id)
     pipeline = get_redis().pipeline()
-    pipeline.rpush(key, result.value)
+    pipeline.rpush(key, event.result)
     pipeline.expire(key, RESULT_KEY_LIFETIME_SECONDS)
     pipeline.execute()
     announce_result(event)

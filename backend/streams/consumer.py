@@ -4,7 +4,6 @@ from contextlib import suppress
 from typing import Any
 
 from channels.consumer import AsyncConsumer, get_handler_name
-from channels.db import database_sync_to_async
 from channels.exceptions import StopConsumer
 from django.conf import settings
 from redis import RedisError
@@ -14,9 +13,10 @@ from common.asgi import Receive, Scope, Send, send_error
 from common.error_handlers import convert_exception
 from common.errors import ApiError, ErrorCode
 from common.events import encode_event
+from streams.admission import admit_subscriber
 from streams.monitor import fetch_group_names, monitor
 from streams.serializers import HeartbeatEventSerializer, ReadyEventSerializer
-from streams.subscriptions import Subscriber, authenticate_subscriber
+from streams.subscriptions import Subscriber
 
 READY_EVENT = encode_event(ReadyEventSerializer({}))
 HEARTBEAT_EVENT = encode_event(HeartbeatEventSerializer({}))
@@ -26,11 +26,10 @@ RESPONSE_HEADERS = [
     (b"x-accel-buffering", b"no"),
 ]
 
-fetch_subscriber = database_sync_to_async(authenticate_subscriber, thread_sensitive=False)
-
 
 class EventStreamConsumer(AsyncConsumer):
     subscriber: Subscriber
+    initial_group_names: set[str] | None
 
     def __init__(self) -> None:
         self.group_names: set[str] = set()
@@ -38,7 +37,10 @@ class EventStreamConsumer(AsyncConsumer):
         self.is_open = False
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        authorization = dict(scope["headers"]).get(b"authorization", b"").decode("latin-1")
         try:
+            # Before the base class creates a channel, which the layer leaks while Redis is down.
+            self.subscriber, self.initial_group_names = await admit_subscriber(authorization)
             await super().__call__(scope, receive, send)
         except Exception as exception:
             error = convert_exception(exception)
@@ -55,14 +57,12 @@ class EventStreamConsumer(AsyncConsumer):
     async def http_request(self, message: dict[str, Any]) -> None:
         if message.get("more_body"):
             return
-        authorization = dict(self.scope["headers"]).get(b"authorization", b"")
-        self.subscriber = await fetch_subscriber(authorization.decode("latin-1"))
         limit = settings.MAX_STREAMS_PER_ACCOUNT
         if monitor.stream_count_by_account[self.subscriber.account_id] >= limit:
             reason = f"The account already has {limit} open streams."
             raise ApiError(429, ErrorCode.TOO_MANY_STREAMS, reason, limit=limit)
         monitor.add_stream(self)
-        await self.update_groups()
+        await self.update_groups(self.initial_group_names)
         await self.send({"type": "http.response.start", "status": 200, "headers": RESPONSE_HEADERS})
         self.has_started = self.is_open = True
         await self.send_bytes(READY_EVENT)
@@ -75,11 +75,10 @@ class EventStreamConsumer(AsyncConsumer):
             await self.send_bytes(message["body"])
 
     async def stream_recheck(self, message: dict[str, Any]) -> None:
-        await self.update_groups()
-
-    async def update_groups(self) -> None:
         token_hash = self.subscriber.token_hash
-        group_names = (await fetch_group_names([token_hash])).get(token_hash)
+        await self.update_groups((await fetch_group_names([token_hash])).get(token_hash))
+
+    async def update_groups(self, group_names: set[str] | None) -> None:
         if group_names is None:
             raise AuthenticationFailed("The bearer token is revoked.")
         await self.leave_groups(self.group_names - group_names)

@@ -85,11 +85,17 @@ TEMPLATES = [
 
 # The timeouts make a request fail within the 8 s unlock timeout while a server is down.
 DATABASES = {"default": env.db_url("DATABASE_URL", default="postgres://localhost:5432/lintel")}
-DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
+DATABASES["default"]["ENGINE"] = "common.postgresql"
 DATABASES["default"].setdefault("OPTIONS", {}).update(
     connect_timeout=2,
     tcp_user_timeout=4000,
-    pool={"min_size": 1, "max_size": env.int("DATABASE_POOL_SIZE", default=10), "timeout": 3},
+    pool={
+        "min_size": 1,
+        "max_size": env.int("DATABASE_POOL_SIZE", default=10),
+        # The next request then starts a new attempt. By default the delay doubles for 5 minutes,
+        # which would extend an outage by up to its own length.
+        "reconnect_timeout": 1,
+    },
 )
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 

@@ -6,9 +6,11 @@ from django.utils import timezone
 from hypothesis import given
 from hypothesis import strategies as st
 
+from common.redis import get_redis
+from entrances.commands import build_result_key
 from entrances.models import UnlockEvent, UnlockSource, build_stayed_shut_filter
 from entrances.tasks import finalize_overdue_unlocks
-from entrances.unlocks import start_unlock
+from entrances.unlocks import start_unlock, wait_for_report
 from testing.client import get_error
 from testing.concurrency import run_simultaneously
 from testing.factories import pair_device
@@ -101,6 +103,16 @@ def test_second_report_changes_nothing(gateway, command):
     report(gateway, command, "relay_error")
 
     assert get_result(command) == "ok"
+
+
+def test_repeated_report_wakes_request_that_first_report_missed(gateway, command):
+    claim(gateway, command)
+    report(gateway, command)
+    get_redis().delete(build_result_key(command.id))
+
+    report(gateway, command, "relay_error")
+
+    assert wait_for_report(command) == "ok"
 
 
 @given(st.lists(st.sampled_from(["claim", "report", "finalize", "wait"]), max_size=8))

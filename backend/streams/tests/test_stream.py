@@ -8,12 +8,13 @@ from asgiref.sync import sync_to_async
 from asgiref.testing import ApplicationCommunicator
 from channels.layers import get_channel_layer
 from django.db import connection
+from redis import RedisError
 
 from accounts.models import Session
 from common.events import Audience, Resource, publish_data_change
 from config.asgi import application
 from households.removal import move_out
-from streams import monitor
+from streams import admission, monitor
 from testing.factories import sign_in_phone
 
 TIMEOUT_SECONDS = 10
@@ -167,3 +168,31 @@ async def test_disconnect_frees_account_slot(open_stream, holder, settings):
     await (await open_stream(holder.token)).disconnect()
 
     assert (await open_stream(holder.token)).status == 200
+
+
+async def test_stream_behind_full_admission_queue_gets_503(open_stream, holder, monkeypatch):
+    monkeypatch.setattr(admission, "admission_semaphore", asyncio.Semaphore(0))
+    monkeypatch.setattr(admission, "QUEUE_TIMEOUT_SECONDS", 0.01)
+
+    stream = await open_stream(holder.token)
+
+    assert (stream.status, stream.first_event["error"]["code"]) == (503, "service_unavailable")
+
+
+async def test_refused_stream_releases_admission_slot(open_stream, holder, monkeypatch):
+    monkeypatch.setattr(admission, "admission_semaphore", asyncio.Semaphore(1))
+    await open_stream("phone_unknown")
+
+    assert (await open_stream(holder.token)).status == 200
+
+
+async def test_attempt_without_redis_leaves_no_channel(open_stream, holder, monkeypatch):
+    def raise_redis_error(*_):
+        raise RedisError
+
+    monkeypatch.setattr("redis.asyncio.client.PubSub.subscribe", raise_redis_error)
+    monkeypatch.setattr("redis.Redis.execute_command", raise_redis_error)
+
+    stream = await open_stream(holder.token)
+
+    assert (stream.status, get_channel_layer().channels) == (503, {})
