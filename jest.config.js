@@ -59,5 +59,6 @@ module.exports = {
     createNodeProject('gateway'),
     createNodeProject('panel'),
     createNodeProject('dev', APP_DIRECTORIES),
+    createNodeProject('e2e'),
   ],
 };

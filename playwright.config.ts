@@ -5,7 +5,8 @@ import { BASE_PORT, URLS } from './e2e/stack/addresses';
 
 export default defineConfig({
   testDir: 'e2e',
-  testIgnore: 'production/**',
+  testMatch: '*.spec.ts',
+  testIgnore: ['production/**', 'faults/**'],
   outputDir: `test-results/${BASE_PORT}`,
   fullyParallel: true,
   workers: 2,
