@@ -1950,6 +1950,8 @@ components:
       - invalid_code
       - invalid_credentials
       - weak_password
+      - manager_password
+      - last_manager
       - invalid_pairing_code
       - too_many_streams
       - household_full
@@ -2790,8 +2792,12 @@ components:
         kind:
           $ref: '#/components/schemas/PassKind'
         code:
-          type: string
-          description: The six digits, or the text of the QR code.
+          type:
+          - string
+          - 'null'
+          description: The six digits, or the text of the QR code. Like the URLs,
+            it is null except for the creator and for a holder who may open all of
+            the entrances.
         entranceIds:
           type: array
           items:
@@ -2829,7 +2835,9 @@ components:
           type: boolean
           readOnly: true
         guestUrl:
-          type: string
+          type:
+          - string
+          - 'null'
           readOnly: true
         qrImageUrl:
           type:
