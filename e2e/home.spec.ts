@@ -1,3 +1,4 @@
+import frenchHome from '../frontend/locales/fr/home';
 import { expect, test } from './support/fixtures';
 import { createPushToken, findRingPush } from './support/pushes';
 import { fetchHistory } from './support/server';
@@ -101,7 +102,7 @@ test('acceptance check 10: choosing French translates every label on Home', asyn
         'Alder Court',
         'Logement 4B',
         'Ne pas déranger',
-        'Les appels sonnent ici',
+        frenchHome.dnd.off,
         'ENTRÉES',
         'Nord',
         'Portail',
