@@ -12,10 +12,18 @@ interface Creation<Body> {
 }
 
 const LIST_KEY = ['passes', 'list'];
+const DELIVERY_POLL_INTERVAL_MS = 60_000;
+
+/** A delivery PIN ends 10 minutes after its first use, and the server sends no event for that. */
+function isDeliveryInProgress({ isDelivery, status, uses }: Pass): boolean {
+  return isDelivery && status === 'active' && uses > 0;
+}
 
 export function getPassesQuery(membershipId: string): ReturnType<typeof queryOptions<Pass[]>> {
   return queryOptions<Pass[]>({
     queryKey: [...LIST_KEY, membershipId],
+    refetchInterval: ({ state }) =>
+      state.data?.some(isDeliveryInProgress) ? DELIVERY_POLL_INTERVAL_MS : false,
     queryFn: ({ signal }) =>
       unwrapResponse(
         getApi().GET('/api/v1/passes', { params: { query: { membershipId } }, signal }),
@@ -36,10 +44,10 @@ function invalidatePasses(): void {
   void queryClient.invalidateQueries({ queryKey: ['passes'] });
 }
 
-function storeCreatedPass(pass: Pass, { body }: Creation<{ membershipId: string }>): void {
+function storeCreatedPass(pass: Pass, membershipId: string): void {
   queryClient.setQueryData(getPassQuery(pass.id).queryKey, pass);
   queryClient.setQueryData(
-    getPassesQuery(body.membershipId).queryKey,
+    getPassesQuery(membershipId).queryKey,
     (passes) => passes && [pass, ...passes.filter(({ id }) => id !== pass.id)],
   );
 }
@@ -64,7 +72,7 @@ export function useCreatePass(): UseMutationResult<
           body,
         }),
       ),
-    onSuccess: storeCreatedPass,
+    onSuccess: (pass, { body }) => storeCreatedPass(pass, body.membershipId),
     onSettled: invalidatePasses,
   });
 }
@@ -82,7 +90,7 @@ export function useCreateDeliveryPass(): UseMutationResult<
           body,
         }),
       ),
-    onSuccess: storeCreatedPass,
+    onSuccess: (pass, { body }) => storeCreatedPass(pass, body.membershipId),
     onSettled: invalidatePasses,
   });
 }

@@ -9,7 +9,7 @@ import { useIdempotencyKey } from '../../hooks/useIdempotencyKey';
 import { useCreateDeliveryPass } from '../../queries/passes';
 import { reportFailure } from '../../services/feedback';
 import { playHaptic } from '../../services/haptics';
-import { space, TOUCH_TARGET, useTheme } from '../../theme';
+import { space, TOUCH_TARGET, useTheme, withOpacity } from '../../theme';
 import { Button, Card, IconButton, IconTile, Row, Sheet, Text } from '../ui';
 import { EntrancePicker } from './EntrancePicker';
 
@@ -49,10 +49,10 @@ export function DeliveryShortcut({
   }
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, { borderColor: withOpacity(colors.accentText, 0.45) }]}>
       <View style={styles.action}>
         <Row
-          title={t('delivery.action')}
+          title={t('delivery.prompt')}
           detail={t('delivery.hint')}
           accessibilityLabel={t('delivery.create')}
           leading={
@@ -103,7 +103,13 @@ export function DeliveryShortcut({
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', padding: 0 },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: 0,
+    borderStyle: 'dashed',
+    backgroundColor: 'transparent',
+  },
   action: { flex: 1 },
   options: { paddingRight: space.md },
   spinner: { width: TOUCH_TARGET, height: TOUCH_TARGET },

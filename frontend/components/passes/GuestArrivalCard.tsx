@@ -52,7 +52,7 @@ export function GuestArrivalCard({
               {title}
             </Text>
             <Text variant="detail" color="textSecondary">
-              {`${arrival.propertyName} · ${reason}`}
+              {`${arrival.propertyName}\n${reason}`}
             </Text>
           </View>
         </View>

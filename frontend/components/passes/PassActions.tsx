@@ -1,4 +1,3 @@
-import type { Schemas } from '@lintel/api-client';
 import { setStringAsync } from 'expo-clipboard';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +8,7 @@ import { useIsOffline } from '../../hooks/useIsOffline';
 import { getLanguage } from '../../locales';
 import { getServices } from '../../services/appServices';
 import { reportFailure, reportSuccess } from '../../services/feedback';
+import type { ShareablePass } from '../../services/passes/passStatus';
 import { radius, space, useTheme } from '../../theme';
 import { Icon, type IconName, PressableScale, Text } from '../ui';
 
@@ -64,7 +64,7 @@ function appendLanguage(url: string): string {
   return `${url}?lang=${getLanguage()}`;
 }
 
-export function PassActions({ pass }: { pass: Schemas['Pass'] }): ReactElement {
+export function PassActions({ pass }: { pass: ShareablePass }): ReactElement {
   const { t } = useTranslation('passes');
   const isOffline = useIsOffline();
   const isStacked = useIsLargeText();

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { findNextOpening, isLiveStatus } from '../../services/passes/passStatus';
 import { formatDayAndTime, formatWeeklyWindow } from '../../services/passes/passText';
 import { radius, space, useTheme } from '../../theme';
@@ -37,7 +38,8 @@ export function PassCard({ pass, nowMs }: { pass: Schemas['Pass']; nowMs: number
   const { colors } = useTheme();
   const context = usePassText(pass.timezone);
   const { t, formatters } = context;
-  const { formatDay, formatTime, formatUnit } = formatters;
+  const { formatTime, formatUnit } = formatters;
+  const formatDay = useIsNarrow() ? formatters.formatDate : formatters.formatDay;
   const { uses, maxUses, validFrom, validTo, weekly } = pass;
   const nextOpeningMs = findNextOpening(pass, nowMs);
   const Frame = isLiveStatus(pass.status) ? GradientCard : Card;

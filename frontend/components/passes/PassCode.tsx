@@ -12,17 +12,23 @@ import { IconTile, Text } from '../ui';
 import { STATUS_STYLES } from './passAppearance';
 
 const QR_SIZE = 176;
+const PRIVATE_STYLE = { icon: 'lock-closed-outline', tone: 'neutral' } as const;
 
-/** An ended pass shows no code, so that nobody passes on one that opens nothing. */
+/** An ended pass shows no code. The server withholds the code of most other members' passes. */
 export function PassCode({ pass }: { pass: Schemas['Pass'] }): ReactElement {
   const { t } = useTranslation('passes');
+  const { code, createdByName } = pass;
+  const isLive = isLiveStatus(pass.status);
 
-  if (!isLiveStatus(pass.status)) {
+  if (!isLive || code === null) {
+    const privateNote = createdByName
+      ? t('detail.private', { name: createdByName })
+      : t('detail.privateUnnamed');
     return (
       <View style={styles.container}>
-        <IconTile {...STATUS_STYLES[pass.status]} size={64} />
+        <IconTile {...(isLive ? PRIVATE_STYLE : STATUS_STYLES[pass.status])} size={64} />
         <Text color="textSecondary" align="center">
-          {t('detail.ended')}
+          {isLive ? privateNote : t('detail.ended')}
         </Text>
       </View>
     );
@@ -31,11 +37,7 @@ export function PassCode({ pass }: { pass: Schemas['Pass'] }): ReactElement {
   return (
     <View style={styles.container}>
       {pass.kind === 'pin' ? (
-        <View
-          accessible
-          role="img"
-          aria-label={t('detail.pin', { digits: [...pass.code].join(' ') })}
-        >
+        <View accessible role="img" aria-label={t('detail.pin', { digits: [...code].join(' ') })}>
           <Text
             variant="display"
             isTabular
@@ -43,13 +45,13 @@ export function PassCode({ pass }: { pass: Schemas['Pass'] }): ReactElement {
             style={styles.pin}
             testID="pass-pin"
           >
-            {formatPin(pass.code)}
+            {formatPin(code)}
           </Text>
         </View>
       ) : (
         <View accessible role="img" aria-label={t('detail.qrCode')} style={styles.quietZone}>
           <QRCode
-            value={pass.code}
+            value={code}
             size={QR_SIZE}
             color={tokens.qr.foreground}
             backgroundColor={tokens.qr.background}

@@ -1,14 +1,14 @@
 import type { Schemas } from '@lintel/api-client';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useNow } from '../../hooks/useNow';
 import { queryClient } from '../../queries/queryClient';
 import { getServices } from '../../services/appServices';
 import { reportFailure } from '../../services/feedback';
-import { advancePass, isLiveStatus } from '../../services/passes/passStatus';
+import { advancePass, isLiveStatus, isShareable } from '../../services/passes/passStatus';
 import { buildShareMessage } from '../../services/passes/passText';
 import { useSessionStore } from '../../stores/session';
 import { Button, NavigationHeader, OfflineBanner, Screen, Text } from '../ui';
@@ -37,20 +37,21 @@ export function PassDetails({ fetchedPass, refetchPass }: PassDetailsProps): Rea
     isLive && pass.walletSaved && t('detail.walletSaved'),
   ].filter(Boolean);
 
-  function sharePass(): void {
-    getServices().sharing.shareText(buildShareMessage(pass, context)).catch(reportFailure);
-  }
-
-  const footer = isLive ? (
-    <Button
-      label={t('actions.share')}
-      icon="share-outline"
-      variant="solid"
-      size="large"
-      onPress={sharePass}
-    />
-  ) : (
-    !pass.isDelivery && (
+  function renderFooter(): ReactNode {
+    if (isShareable(pass)) {
+      const { shareText } = getServices().sharing;
+      return (
+        <Button
+          label={t('actions.share')}
+          icon="share-outline"
+          variant="solid"
+          size="large"
+          onPress={() => void shareText(buildShareMessage(pass, context)).catch(reportFailure)}
+        />
+      );
+    }
+    if (isLive || pass.isDelivery) return null;
+    return (
       <Button
         label={t('detail.duplicate')}
         icon="refresh"
@@ -59,13 +60,13 @@ export function PassDetails({ fetchedPass, refetchPass }: PassDetailsProps): Rea
         isDisabled={isOffline}
         onPress={() => router.replace(`/passes/new?templateId=${pass.id}`)}
       />
-    )
-  );
+    );
+  }
 
   return (
     <Screen
       header={<NavigationHeader title={t(`detail.title.${pass.kind}`)} />}
-      footer={footer}
+      footer={renderFooter()}
       onRefresh={() =>
         Promise.all([refetchPass(), queryClient.invalidateQueries({ queryKey: ['history'] })])
       }
@@ -73,7 +74,7 @@ export function PassDetails({ fetchedPass, refetchPass }: PassDetailsProps): Rea
       <OfflineBanner />
       <PassCard pass={pass} nowMs={nowMs} />
       <TimeZoneNote timeZone={pass.timezone} />
-      {isLive && <PassActions pass={pass} />}
+      {isShareable(pass) && <PassActions pass={pass} />}
       {notes.length > 0 && (
         <Text variant="detail" color="textSecondary" align="center">
           {notes.join(' · ')}

@@ -3,11 +3,17 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { isLiveStatus } from '../../services/passes/passStatus';
-import { describeSchedule, describeUses, formatPin } from '../../services/passes/passText';
+import {
+  describeSchedule,
+  describeStatus,
+  describeUses,
+  formatPin,
+} from '../../services/passes/passText';
 import { space } from '../../theme';
 import { GradientCard, IconTile, PressableScale, Row, StatusPill, Text } from '../ui';
-import { getPassIcon, STATUS_STYLES } from './passAppearance';
+import { getPassIcon, KIND_ICONS, STATUS_STYLES } from './passAppearance';
 import { usePassText } from './usePassText';
 
 interface PassListItemProps {
@@ -19,20 +25,24 @@ interface PassListItemProps {
 export function PassListItem({ pass, nowMs, isFeatured }: PassListItemProps): ReactElement {
   const context = usePassText(pass.timezone);
   const { t } = context;
-  const status = t(`statuses.${pass.status}`);
-  const schedule = describeSchedule(pass, nowMs, context);
-  const summary = [schedule, describeUses(pass, context)].filter(Boolean).join(' · ');
-  const accessibilityLabel = [pass.label, t(`kinds.${pass.kind}`), status, summary].join(', ');
+  const isNarrow = useIsNarrow();
+  const status = describeStatus(pass, nowMs, context);
+  const details = [describeSchedule(pass, nowMs, context), describeUses(pass, context)].filter(
+    Boolean,
+  );
+  const accessibilityLabel = [pass.label, t(`kinds.${pass.kind}`), status, ...details].join(', ');
   const openPass = (): void => router.navigate(`/passes/${pass.id}`);
 
   if (!isFeatured) {
-    const tone = isLiveStatus(pass.status) ? 'accent' : 'neutral';
+    const isLive = isLiveStatus(pass.status);
+    // The section's heading already gives a live pass's status.
+    const hasStatus = !isLive || !isNarrow;
     return (
       <Row
         title={pass.label}
-        detail={summary}
-        leading={<IconTile icon={getPassIcon(pass)} tone={tone} />}
-        trailing={<StatusPill label={status} tone={STATUS_STYLES[pass.status].tone} />}
+        detail={details.join(isLive || isNarrow ? '\n' : ' · ')}
+        leading={<IconTile icon={getPassIcon(pass)} tone={isLive ? 'accent' : 'neutral'} />}
+        trailing={hasStatus && <StatusPill label={status} tone={STATUS_STYLES[pass.status].tone} />}
         accessibilityLabel={accessibilityLabel}
         onPress={openPass}
       />
@@ -44,17 +54,17 @@ export function PassListItem({ pass, nowMs, isFeatured }: PassListItemProps): Re
       <GradientCard>
         <Text variant="title">{pass.label}</Text>
         <Text variant="detail" color="textSecondary">
-          {`${summary}\n${pass.entranceNames.join(', ')}`}
+          {`${details.join(' · ')}\n${pass.entranceNames.join(', ')}`}
         </Text>
         <View style={styles.footer}>
-          {pass.kind === 'pin' ? (
+          {pass.kind === 'pin' && pass.code ? (
             <Text variant="display" isTabular style={styles.pin}>
               {formatPin(pass.code)}
             </Text>
           ) : (
             <View style={styles.kind}>
-              <IconTile icon="qr-code-outline" size={36} />
-              <Text variant="bodyStrong">{t('kinds.pass')}</Text>
+              <IconTile icon={KIND_ICONS[pass.kind]} size={36} />
+              <Text variant="bodyStrong">{t(`kinds.${pass.kind}`)}</Text>
             </View>
           )}
           <StatusPill label={status} {...STATUS_STYLES[pass.status]} />

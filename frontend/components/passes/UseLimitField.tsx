@@ -7,7 +7,7 @@ import { Chip, Row, TextField } from '../ui';
 import { ChipGroup } from './ChipGroup';
 import type { PassFields } from './usePassForm';
 
-const COMMON_LIMITS = ['', '1', '2', '5', '10'];
+const COMMON_LIMITS = ['', '1', '2', '5'];
 
 export function UseLimitField({ fields }: { fields: PassFields }): ReactElement {
   const { t } = useTranslation('passes');

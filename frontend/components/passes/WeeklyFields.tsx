@@ -1,15 +1,14 @@
 import type { Schemas } from '@lintel/api-client';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { formatWeekday } from '../../services/passes/passText';
 import { getDefaultPreset } from '../../services/passes/passWindow';
-import { ISO_WEEKDAYS, isOvernight } from '../../services/passes/weeklyWindow';
+import { isOvernight } from '../../services/passes/weeklyWindow';
 import { space } from '../../theme';
-import { Chip, DateTimeRow, FieldError, SwitchRow, Text } from '../ui';
-import { ChipGroup, toggleItem } from './ChipGroup';
+import { DateTimeRow, FieldError, SwitchRow, Text } from '../ui';
 import type { PassFields } from './usePassForm';
-import { usePassText } from './usePassText';
+import { WeekdayPicker } from './WeekdayPicker';
 
 interface WeeklyFieldsProps {
   fields: PassFields;
@@ -17,14 +16,14 @@ interface WeeklyFieldsProps {
 }
 
 export function WeeklyFields({ fields, timeZone }: WeeklyFieldsProps): ReactElement {
-  const { t, formatters } = usePassText(timeZone);
+  const { t } = useTranslation('passes');
   const { values, updateValues, getError } = fields;
   const { weekly, preset } = values;
   const error = getError('weekly');
 
-  // A weekly pass offers longer presets than a plain one. They share only `week` and `custom`.
+  // A weekly pass offers longer presets than a plain one.
   function setIsWeekly(isWeekly: boolean): void {
-    if (preset === 'custom' || preset === 'week') return updateValues({ isWeekly });
+    if (preset === 'custom') return updateValues({ isWeekly });
     updateValues({ isWeekly, preset: isWeekly ? 'month' : getDefaultPreset(Date.now(), timeZone) });
   }
 
@@ -48,18 +47,7 @@ export function WeeklyFields({ fields, timeZone }: WeeklyFieldsProps): ReactElem
       <SwitchRow title={t('form.weekly')} value={values.isWeekly} onValueChange={setIsWeekly} />
       {values.isWeekly && (
         <>
-          <ChipGroup aria-label={t('form.days')} style={styles.inset}>
-            {ISO_WEEKDAYS.map((day) => (
-              <Chip
-                key={day}
-                role="checkbox"
-                label={formatWeekday(day, 'abbreviated', formatters)}
-                accessibilityLabel={formatWeekday(day, 'wide', formatters)}
-                isSelected={weekly.days.includes(day)}
-                onPress={() => updateWeekly({ days: toggleItem(weekly.days, day).sort() })}
-              />
-            ))}
-          </ChipGroup>
+          <WeekdayPicker days={weekly.days} onChange={(days) => updateWeekly({ days })} />
           {renderTimeRow('startTime', t('form.dailyStart'))}
           {renderTimeRow('endTime', t('form.dailyEnd'))}
           {isOvernight(weekly) && (

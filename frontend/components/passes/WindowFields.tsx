@@ -17,7 +17,7 @@ import { TimeZoneNote } from './TimeZoneNote';
 import type { PassFields } from './usePassForm';
 
 const SINGLE_PRESETS = ['hour', 'today', 'week', 'custom'] as const;
-const WEEKLY_PRESETS = ['week', 'month', 'quarter', 'custom'] as const;
+const WEEKLY_PRESETS = ['month', 'quarter', 'custom'] as const;
 
 interface WindowFieldsProps {
   fields: PassFields;

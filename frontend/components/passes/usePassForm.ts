@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import type { Schemas } from '@lintel/api-client';
 import { useState } from 'react';
 import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
@@ -36,7 +36,7 @@ export function usePassForm(context: PassFormContext, template?: Schemas['Pass']
   const { t, formatters } = usePassText(context.timeZone);
   const [defaultValues] = useState(() => getDefaultValues(context, Date.now(), template));
   const { control, formState, handleSubmit, setValue, trigger } = useForm({
-    resolver: zodResolver(createPassFormSchema(context)),
+    resolver: valibotResolver(createPassFormSchema(context)),
     defaultValues,
     mode: 'onChange',
   });

@@ -24,7 +24,7 @@ export default {
     action: 'Create a pass',
   },
   offline: 'Offline — your passes still work at the entrance',
-  timeZone: "Times are the property's: {{timeZone}}.",
+  timeZone: 'Shown in {{timeZone}}.',
   summary: {
     until: 'Until {{time}}',
     untilMidnight: 'Until midnight',
@@ -32,6 +32,7 @@ export default {
     uses_other: '{{uses}} of {{count}} uses',
     used_one: 'Used once',
     used_other: 'Used {{count}} times',
+    startsIn: 'In {{count}} days',
   },
   days: {
     all: 'Every day',
@@ -40,8 +41,9 @@ export default {
   },
   delivery: {
     action: 'Delivery PIN',
-    hint: 'One tap. One visit, today.',
-    create: 'Create a delivery PIN',
+    prompt: 'Get a delivery PIN',
+    hint: 'One tap, for one visit today',
+    create: 'Get a delivery PIN',
     options: 'Choose entrances for the delivery',
     label: 'Delivery',
     rule: 'Opens each entrance once, within 10 minutes of the first.',
@@ -118,6 +120,8 @@ export default {
       pin: "Type it on the entrance's keypad.",
     },
     ended: 'It no longer opens any entrance.',
+    private: 'Only {{name}} can show or share this pass.',
+    privateUnnamed: 'Only its creator can show or share this pass.',
     from: 'From',
     until: 'Until',
     uses: 'Uses',

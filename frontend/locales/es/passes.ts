@@ -26,7 +26,7 @@ export default {
     action: 'Crear un pase',
   },
   offline: 'Sin conexión: tus pases siguen funcionando en la entrada',
-  timeZone: 'Las horas son las de la propiedad: {{timeZone}}.',
+  timeZone: 'Horarios en {{timeZone}}.',
   summary: {
     until: 'Hasta: {{time}}',
     untilMidnight: 'Hasta medianoche',
@@ -34,6 +34,7 @@ export default {
     uses_other: '{{uses}} de {{count}} usos',
     used_one: 'Usado una vez',
     used_other: 'Usado {{count}} veces',
+    startsIn: 'En {{count}} días',
   },
   days: {
     all: 'Todos los días',
@@ -42,8 +43,9 @@ export default {
   },
   delivery: {
     action: 'PIN de entrega',
-    hint: 'Un toque. Una visita, hoy.',
-    create: 'Crear un PIN de entrega',
+    prompt: 'Crear PIN de entrega',
+    hint: 'Un toque, una visita hoy',
+    create: 'Crear PIN de entrega',
     options: 'Elegir las entradas de la entrega',
     label: 'Entrega',
     rule: 'Abre cada entrada una vez, en los 10 minutos siguientes a la primera.',
@@ -120,6 +122,8 @@ export default {
       pin: 'Se marca en el teclado de la entrada.',
     },
     ended: 'Ya no abre ninguna entrada.',
+    private: 'Solo {{name}} puede mostrar o compartir este pase.',
+    privateUnnamed: 'Solo quien lo creó puede mostrar o compartir este pase.',
     from: 'Desde',
     until: 'Hasta',
     uses: 'Usos',

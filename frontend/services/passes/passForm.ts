@@ -1,5 +1,5 @@
 import type { Schemas } from '@lintel/api-client';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { findWindowIssue, getDefaultPreset, type PassWindow, resolvePreset } from './passWindow';
 import { findOpeningTime } from './weeklyWindow';
@@ -31,23 +31,20 @@ function isValidUseLimit(text: string): boolean {
 }
 
 // Each message is a key of `validation` in the passes namespace.
-const fieldsSchema = z.object({
-  kind: z.enum(['pass', 'pin']),
-  label: z
-    .string()
-    .refine((label) => countLabelCharacters(label) > 0, 'labelRequired')
-    .refine((label) => countLabelCharacters(label) <= MAX_LABEL_LENGTH, 'labelTooLong'),
+const fieldsSchema = v.object({
+  kind: v.picklist(['pass', 'pin']),
+  label: v.pipe(v.string(), v.check((label) => countLabelCharacters(label) > 0, 'labelRequired'), v.check((label) => countLabelCharacters(label) <= MAX_LABEL_LENGTH, 'labelTooLong')),
   /** Keeps entrances that `kind` does not support, so that switching `kind` loses no choice. */
-  entranceIds: z.array(z.string()),
-  preset: z.enum(['hour', 'today', 'week', 'month', 'quarter', 'custom']),
+  entranceIds: v.array(v.string()),
+  preset: v.picklist(['hour', 'today', 'week', 'month', 'quarter', 'custom']),
   /** Applies while `preset` is custom. A preset is resolved at the time of saving. */
-  customWindow: z.object({ startMs: z.number(), endMs: z.number() }),
-  isWeekly: z.boolean(),
-  weekly: z.object({ days: z.array(z.number()), startTime: z.string(), endTime: z.string() }),
-  maxUses: z.string().trim().refine(isValidUseLimit, 'useLimitInvalid'),
+  customWindow: v.object({ startMs: v.number(), endMs: v.number() }),
+  isWeekly: v.boolean(),
+  weekly: v.object({ days: v.array(v.number()), startTime: v.string(), endTime: v.string() }),
+  maxUses: v.pipe(v.string(), v.trim(), v.check(isValidUseLimit, 'useLimitInvalid')),
 });
 
-export type PassFormValues = z.infer<typeof fieldsSchema>;
+export type PassFormValues = v.InferOutput<typeof fieldsSchema>;
 
 export function getFormWindow(values: PassFormValues, nowMs: number, timeZone: string): PassWindow {
   const { preset, customWindow } = values;
@@ -75,18 +72,21 @@ function findWeeklyIssue(values: PassFormValues, nowMs: number, timeZone: string
 export function createPassFormSchema({
   entrances,
   timeZone,
-}: PassFormContext): typeof fieldsSchema {
-  return fieldsSchema.superRefine((values, context) => {
+}: PassFormContext): v.GenericSchema<PassFormValues> {
+  return v.pipe(fieldsSchema, v.rawCheck(({ dataset, addIssue }) => {
+    if (!dataset.typed) return;
+    const values = dataset.value;
     const nowMs = Date.now();
     const issues = {
       entranceIds: listUsableEntranceIds(values, entrances).length > 0 ? null : 'entranceRequired',
       customWindow: findWindowIssue(getFormWindow(values, nowMs, timeZone), nowMs),
       weekly: findWeeklyIssue(values, nowMs, timeZone),
     };
-    for (const [field, message] of Object.entries(issues)) {
-      if (message) context.addIssue({ code: 'custom', path: [field], message });
+    for (const [key, message] of Object.entries(issues)) {
+      const field = { type: 'unknown', origin: 'value', input: values, key, value: null } as const;
+      if (message) addIssue({ message, path: [field] });
     }
-  });
+  }));
 }
 
 /** With `template`, the form repeats that pass from now on. */

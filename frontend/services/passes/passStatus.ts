@@ -10,8 +10,14 @@ export interface PassSection {
   passes: Pass[];
 }
 
+export type ShareablePass = Pass & { code: string; guestUrl: string };
+
 export function isLiveStatus(status: PassStatus): boolean {
   return status === 'active' || status === 'scheduled';
+}
+
+export function isShareable(pass: Pass): pass is ShareablePass {
+  return isLiveStatus(pass.status) && pass.code !== null && pass.guestUrl !== null;
 }
 
 /** Advances the server's status to `nowMs`. A phone whose clock is slow never moves it back. */

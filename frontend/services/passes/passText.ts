@@ -1,9 +1,11 @@
+import { tz } from '@date-fns/tz';
 import type { Schemas } from '@lintel/api-client';
 import type { Day } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import type { TFunction } from 'i18next';
 
 import type { Formatters } from '../formatters';
-import { isLiveStatus } from './passStatus';
+import { isLiveStatus, type ShareablePass } from './passStatus';
 import { getEndOfDay } from './passWindow';
 
 type Pass = Schemas['Pass'];
@@ -26,7 +28,7 @@ export function formatPin(code: string): string {
 
 export function formatWeekday(
   isoWeekday: number,
-  width: 'abbreviated' | 'wide',
+  width: 'short' | 'abbreviated' | 'wide',
   { locale }: Formatters,
 ): string {
   return locale.localize.day((isoWeekday % 7) as Day, { width });
@@ -60,6 +62,15 @@ export function describeSchedule(pass: Pass, nowMs: number, context: TextContext
   return t('summary.until', { time: format(endMs) });
 }
 
+/** A scheduled pass that starts after tomorrow counts the days. Any other names its status. */
+export function describeStatus(pass: Pass, nowMs: number, { t }: TextContext): string {
+  const count =
+    pass.status === 'scheduled'
+      ? differenceInCalendarDays(pass.validFrom, nowMs, { in: tz(pass.timezone) })
+      : 0;
+  return count > 1 ? t('summary.startsIn', { count }) : t(`statuses.${pass.status}`);
+}
+
 /** Returns null for a pass that has no limit and no use. */
 export function describeUses({ uses, maxUses }: Pass, { t }: TextContext): string | null {
   if (maxUses !== null) return t('summary.uses', { uses, count: maxUses });
@@ -67,7 +78,7 @@ export function describeUses({ uses, maxUses }: Pass, { t }: TextContext): strin
 }
 
 /** Names the unit, which a keypad may ask for. Dates are absolute, since it is read later. */
-export function buildShareMessage(pass: Pass, context: TextContext): string {
+export function buildShareMessage(pass: ShareablePass, context: TextContext): string {
   const { t, formatters } = context;
   const { formatDateTime, formatUnit, timeZoneLabel } = formatters;
   const location = { property: pass.propertyName, unit: formatUnit(pass.unitName) };
