@@ -7,12 +7,12 @@ import { useMe } from '../../queries/me';
 import { useSessionStore } from '../../stores/session';
 import { ReturnHome } from '../navigation/ReturnHome';
 import { EmptyState, NavigationHeader, QueryState, Screen } from '../ui';
-import { emailSchema } from './signInSchemas';
+import { parseEmail } from './signInSchemas';
 
 /** The target of the link in an invitation e-mail. */
 export function InviteLinkScreen(): ReactElement {
   const isSignedIn = useSessionStore(({ status }) => status === 'signedIn');
-  const email = emailSchema.safeParse(useLocalSearchParams().email).data;
+  const email = parseEmail(useLocalSearchParams().email);
 
   if (!isSignedIn) return <Redirect href={{ pathname: '/welcome', params: { email } }} />;
   return email ? <AccountCheck invitedEmail={email} /> : <ReturnHome />;

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
@@ -19,7 +19,7 @@ export function PasswordScreen(): ReactElement {
   const { email = '' } = useLocalSearchParams<{ email?: string }>();
   const signIn = useSignIn();
   const { control, getValues, handleSubmit, setFocus } = useForm({
-    resolver: zodResolver(passwordFormSchema),
+    resolver: valibotResolver(passwordFormSchema),
     defaultValues: { email, password: '' },
   });
 

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -18,7 +18,7 @@ export function WelcomeScreen(): ReactElement {
   const { email: invitedEmail = '' } = useLocalSearchParams<{ email?: string }>();
   const requestCode = useRequestCode();
   const { control, getValues, handleSubmit } = useForm({
-    resolver: zodResolver(emailFormSchema),
+    resolver: valibotResolver(emailFormSchema),
     values: { email: invitedEmail },
   });
 

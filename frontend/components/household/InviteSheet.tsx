@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { ApiError, type Schemas } from '@lintel/api-client';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -50,7 +50,7 @@ export function InviteSheet({
   const [selectedLanguage, setSelectedLanguage] = useState<Schemas['Language']>();
   const language = selectedLanguage ?? getLanguage();
   const { control, handleSubmit, reset, clearErrors } = useForm({
-    resolver: zodResolver(emailFormSchema),
+    resolver: valibotResolver(emailFormSchema),
     defaultValues: { email: '' },
   });
   const isLimitError = invite.error instanceof ApiError && invite.error.code === 'household_full';

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { type ReactElement, useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -21,7 +21,7 @@ export function PasswordRow(): ReactElement {
   const setPassword = useSetPassword();
   const [isEditing, setIsEditing] = useState(false);
   const { control, handleSubmit, reset } = useForm({
-    resolver: zodResolver(newPasswordFormSchema),
+    resolver: valibotResolver(newPasswordFormSchema),
     defaultValues: { password: '' },
   });
   const saveError = setPassword.error ? getErrorMessage(setPassword.error) : undefined;

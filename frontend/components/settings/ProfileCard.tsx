@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import type { Schemas } from '@lintel/api-client';
 import { type ReactElement, useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
@@ -20,7 +20,7 @@ export function ProfileCard({ user }: { user: Schemas['User'] }): ReactElement {
   const updateMe = useUpdateMe();
   const [isEditing, setIsEditing] = useState(false);
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(nameFormSchema),
+    resolver: valibotResolver(nameFormSchema),
     values: { displayName: user.displayName },
   });
   const saveError = updateMe.error ? getErrorMessage(updateMe.error) : undefined;

@@ -5,7 +5,7 @@ import { getApi } from '../api';
 import { reconnectEventStream, waitForEventStream } from '../liveEvents';
 import type { MediaSignaling } from '../media/mediaSession';
 import type { CancelReason } from '../push/pushGateway';
-import { cancelReasonSchema } from '../push/pushPayload';
+import { parseCancelReason } from '../push/pushPayload';
 import type { ServerCall } from './callTypes';
 
 export type ReplyPreset = NonNullable<Schemas['CallReply']['preset']>;
@@ -48,7 +48,7 @@ export function postUnlock(callId: string): Promise<Schemas['UnlockEvent']> {
 /** Returns why `error` ends the call, or null when the request is worth repeating. */
 export function getCancelReason(error: unknown): CancelReason | null {
   if (!(error instanceof ApiError)) return null;
-  if (error.status === 409) return cancelReasonSchema.parse(error.details.cancelReason);
+  if (error.status === 409) return parseCancelReason(error.details.cancelReason);
   return error.status === 403 || error.status === 404 ? 'access_ended' : null;
 }
 

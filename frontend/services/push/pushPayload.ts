@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import type { CallCancellation, CancelReason, IncomingCall, PushMessage } from './pushGateway';
 
@@ -19,47 +19,59 @@ const CANCEL_REASONS = [
 ] as const satisfies readonly CancelReason[];
 
 // FCM data values are strings only, and the server sends the same strings to APNs.
-const booleanString = z.enum(['true', 'false']).transform((value) => value === 'true');
+const booleanString = v.pipe(
+  v.picklist(['true', 'false']),
+  v.transform((value) => value === 'true'),
+);
+const callIdSchema = v.pipe(v.string(), v.nonEmpty());
 
 // A reason that a newer server added must still stop the ringing.
-export const cancelReasonSchema = z.enum(CANCEL_REASONS).catch('ended');
+const cancelReasonSchema = v.fallback(v.picklist(CANCEL_REASONS), 'ended');
 
-const ringSchema = z
-  .object({
-    type: z.literal('call_ring'),
-    callId: z.string().min(1),
-    entranceName: z.string(),
-    propertyName: z.string(),
-    unitName: z.string(),
+const ringSchema = v.pipe(
+  v.object({
+    type: v.literal('call_ring'),
+    callId: callIdSchema,
+    entranceName: v.string(),
+    propertyName: v.string(),
+    unitName: v.string(),
     hasCamera: booleanString,
-    ringDeadline: z.iso.datetime({ offset: true }),
-    snapshotUrl: z.string(),
+    ringDeadline: v.pipe(v.string(), v.isoTimestamp()),
+    snapshotUrl: v.string(),
     isTest: booleanString,
-  })
-  .transform(({ type, ringDeadline, snapshotUrl, ...call }) => ({
+  }),
+  v.transform(({ type, ringDeadline, snapshotUrl, ...call }) => ({
     type,
     call: { ...call, ringDeadlineMs: Date.parse(ringDeadline), snapshotUrl: snapshotUrl || null },
-  }));
+  })),
+);
 
-const cancelSchema = z
-  .object({ type: z.literal('call_cancel'), callId: z.string().min(1), reason: cancelReasonSchema })
-  .transform(({ type, ...cancellation }) => ({ type, cancellation }));
+const cancelSchema = v.pipe(
+  v.object({ type: v.literal('call_cancel'), callId: callIdSchema, reason: cancelReasonSchema }),
+  v.transform(({ type, ...cancellation }) => ({ type, cancellation })),
+);
 
-const messageSchema = z
-  .object({
-    type: z.literal('message'),
-    kind: z.string(),
-    title: z.string(),
-    body: z.string(),
+const messageSchema = v.pipe(
+  v.object({
+    type: v.literal('message'),
+    kind: v.string(),
+    title: v.string(),
+    body: v.string(),
     // A second slash would make the path an external URL.
-    path: z.string().regex(/^\/(?!\/)/),
+    path: v.pipe(v.string(), v.regex(/^\/(?!\/)/)),
     isSilent: booleanString,
-  })
-  .transform(({ type, ...message }) => ({ type, message }));
+  }),
+  v.transform(({ type, ...message }) => ({ type, message })),
+);
 
-const payloadSchema = z.union([ringSchema, cancelSchema, messageSchema]);
+const payloadSchema = v.union([ringSchema, cancelSchema, messageSchema]);
+
+export function parseCancelReason(value: unknown): CancelReason {
+  return v.parse(cancelReasonSchema, value);
+}
 
 /** Parses FCM `message.data` or an APNs body. Returns null for a malformed or unknown payload. */
 export function parsePushPayload(rawPayload: unknown): PushPayload | null {
-  return payloadSchema.safeParse(rawPayload).data ?? null;
+  const result = v.safeParse(payloadSchema, rawPayload);
+  return result.success ? result.output : null;
 }
