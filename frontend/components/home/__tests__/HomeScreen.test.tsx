@@ -2,6 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakePushGateway } from '../../../../dev/fakes/fakePushGateway';
+import { membershipsQuery } from '../../../queries/memberships';
+import { queryClient } from '../../../queries/queryClient';
 import { returnToForeground } from '../../../testing/appState';
 import {
   buildEntrance,
@@ -10,7 +12,7 @@ import {
   buildMembership,
   buildProperty,
 } from '../../../testing/fixtures';
-import { renderScreen } from '../../../testing/renderScreen';
+import { installServices, renderScreen, renderWithProviders } from '../../../testing/renderScreen';
 import { router } from '../../../testing/stubRouter';
 import { createPendingResponse, type Routes } from '../../../testing/stubServer';
 import { HomeScreen } from '../HomeScreen';
@@ -33,6 +35,18 @@ describe('entrance list', () => {
     await renderHome({ [ENTRANCES]: createPendingResponse });
 
     expect(await screen.findByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+  });
+
+  test('paints from the cache before any request returns', async () => {
+    const routes = { [ENTRANCES]: createPendingResponse, [MEMBERSHIPS]: createPendingResponse };
+    installServices({ routes: { ...routes, 'GET /api/v1/me': createPendingResponse } });
+    queryClient.setQueryData(membershipsQuery.queryKey, [buildMembership()], { updatedAt: 1 });
+    queryClient.setQueryData(['entrances'], buildEntrances(), { updatedAt: 1 });
+
+    await renderWithProviders(<HomeScreen />);
+
+    expect(screen.getByRole('button', { name: 'Open Main gate' })).toBeEnabled();
+    expect(queryClient.isFetching({ queryKey: ['entrances'] })).toBe(1);
   });
 
   test('omits entrances outside the grant', async () => {
