@@ -1,12 +1,12 @@
-from datetime import datetime
+from datetime import UTC, datetime
 from typing import Any
 from uuid import UUID
 
 from django.core import signing
-from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from calls.links import build_snapshot_url
+from calls.models import Call
 from calls.serializers import CallReplySerializer, VisitorMessageSerializer
 from common.errors import ErrorCode
 from common.fields import OptionalChoiceField
@@ -35,42 +35,66 @@ class HistoryQuerySerializer(serializers.Serializer[Any]):
     cursor = CursorField(required=False)
 
 
+def get_duration_seconds(call: Call | None) -> int | None:
+    if call and call.answered_at and call.ended_at:
+        return round((call.ended_at - call.answered_at).total_seconds())
+    return None
+
+
+def describe_entry(entry: HistoryEntry) -> dict[str, Any]:
+    """A field whose `source` is a method would inspect its signature again for every row."""
+    call, event = entry.call, entry.unlock_event
+    actor, guest_pass = entry.get_actor(), entry.get_pass()
+    return {
+        "id": entry.id,
+        "type": entry.get_type(),
+        "at": entry.at,
+        "property_id": entry.property_id,
+        "property_name": entry.property.name,
+        "timezone": entry.property.timezone,
+        "unit_name": entry.get_unit().name,
+        "entrance_id": entry.entrance_id,
+        "entrance_name": entry.entrance.name,
+        "entrance_type": entry.entrance.type,
+        "actor_id": actor and actor.id,
+        "actor_name": actor and actor.get_short_name(),
+        "source": event and event.source,
+        "result": entry.get_result(),
+        "message_key": event and event.get_message_key(),
+        "pass_id": guest_pass and guest_pass.id,
+        "pass_label": guest_pass and guest_pass.label,
+        "snapshot_url": build_snapshot_url(call) if call and call.snapshot else None,
+        "duration_seconds": get_duration_seconds(call),
+        "replies": call.replies.all() if call else [],
+        "visitor_message": getattr(call, "visitor_message", None),
+    }
+
+
 class HistoryEntrySerializer(serializers.Serializer[Any]):
     id = serializers.UUIDField(help_text="The ID of the call or of the unlock event.")
-    type = serializers.ChoiceField(HistoryType.choices, source="get_type")
-    at = serializers.DateTimeField()
+    type = serializers.ChoiceField(HistoryType.choices)
+    at = serializers.DateTimeField(default_timezone=UTC)
     property_id = serializers.UUIDField()
-    property_name = serializers.CharField(source="property.name")
-    timezone = serializers.CharField(source="property.timezone")
-    unit_name = serializers.CharField(source="get_unit.name")
+    property_name = serializers.CharField()
+    timezone = serializers.CharField()
+    unit_name = serializers.CharField()
     entrance_id = serializers.UUIDField()
-    entrance_name = serializers.CharField(source="entrance.name")
-    entrance_type = serializers.ChoiceField(EntranceType.choices, source="entrance.type")
-    actor_id = serializers.UUIDField(source="get_actor.id", allow_null=True)
-    actor_name = serializers.CharField(source="get_actor.get_short_name", allow_null=True)
-    source = OptionalChoiceField(UnlockSource.choices, source="unlock_event.source")  # type: ignore[assignment]
-    result = serializers.ChoiceField(HistoryResult.choices, source="get_result")
-    message_key = OptionalChoiceField(ErrorCode.choices, source="unlock_event.get_message_key")
-    pass_id = serializers.UUIDField(source="get_pass.id", allow_null=True)
-    pass_label = serializers.CharField(source="get_pass.label", allow_null=True)
-    snapshot_url = serializers.SerializerMethodField()
-    duration_seconds = serializers.SerializerMethodField()
-    replies = serializers.SerializerMethodField()
-    visitor_message = VisitorMessageSerializer(source="call.visitor_message", allow_null=True)
+    entrance_name = serializers.CharField()
+    entrance_type = serializers.ChoiceField(EntranceType.choices)
+    actor_id = serializers.UUIDField(allow_null=True)
+    actor_name = serializers.CharField(allow_null=True)
+    source = OptionalChoiceField(UnlockSource.choices)  # type: ignore[assignment]
+    result = serializers.ChoiceField(HistoryResult.choices)
+    message_key = OptionalChoiceField(ErrorCode.choices)
+    pass_id = serializers.UUIDField(allow_null=True)
+    pass_label = serializers.CharField(allow_null=True)
+    snapshot_url = serializers.CharField(allow_null=True, read_only=True)
+    duration_seconds = serializers.IntegerField(allow_null=True, read_only=True)
+    replies = CallReplySerializer(many=True, read_only=True)
+    visitor_message = VisitorMessageSerializer(allow_null=True)
 
-    def get_snapshot_url(self, entry: HistoryEntry) -> str | None:
-        return build_snapshot_url(entry.call) if entry.call and entry.call.snapshot else None
-
-    def get_duration_seconds(self, entry: HistoryEntry) -> int | None:
-        call = entry.call
-        if call and call.answered_at and call.ended_at:
-            return round((call.ended_at - call.answered_at).total_seconds())
-        return None
-
-    @extend_schema_field(CallReplySerializer(many=True))
-    def get_replies(self, entry: HistoryEntry) -> list[Any]:
-        replies = entry.call.replies.all() if entry.call else []
-        return [CallReplySerializer(reply).data for reply in replies]
+    def to_representation(self, instance: HistoryEntry) -> dict[str, Any]:
+        return super().to_representation(describe_entry(instance))
 
 
 class HistoryPageSerializer(serializers.Serializer[Any]):

@@ -69,6 +69,20 @@ def test_pass_filter_lists_its_uses(holder, door):
     assert [entry["passLabel"] for entry in entries] == [guest_pass.label]
 
 
+def test_pass_filter_pages_through_uses_of_one_instant(holder, door, monkeypatch):
+    monkeypatch.setattr("history.selectors.PAGE_SIZE", 2)
+    guest_pass, now = create_pass(holder.membership, [door]), timezone.now()
+    events = [create_unlock_event(holder.membership, door, now, "pass") for _ in range(3)]
+    for event in events:
+        guest_pass.uses.create(entrance=door, unlock_event=event, at=now)
+
+    first_page = holder.get("/history", {"passId": guest_pass.id}).json()
+    last_entries = list_entries(holder, passId=guest_pass.id, cursor=first_page["nextCursor"])
+
+    entry_ids = [entry["id"] for entry in first_page["results"] + last_entries]
+    assert entry_ids == sorted((str(event.id) for event in events), reverse=True)
+
+
 def test_deadlines_apply_without_job(holder, door):
     create_call(holder.membership, door, status="ringing")
     create_unlock_event(holder.membership, door, result="pending")
