@@ -59,6 +59,11 @@ def verify_password(email: str, password: str) -> User:
 
 
 def change_password(user: User, password: str) -> None:
+    if user.is_staff:
+        # Otherwise a manager's unlocked phone would be enough to enter the console.
+        raise ApiError(
+            403, ErrorCode.MANAGER_PASSWORD, "A manager sets the password in the console."
+        )
     try:
         validate_password(password, user)
     except ValidationError as error:

@@ -9,7 +9,7 @@ from accounts import serializers, services, tasks
 from accounts.authentication import PhoneView
 from accounts.models import User
 from common.jobs import enqueue_on_commit
-from common.rate_limits import enforce_rate_limit
+from common.rate_limits import enforce_rate_limit, get_client_address
 from common.views import PublicView
 
 
@@ -20,6 +20,7 @@ class SignInCodeView(PublicView):
     def post(self, request: Request) -> Response:
         """Mails a sign-in code. The response is the same for unknown addresses."""
         body = self.parse_body(serializers.SignInCodeSerializer)
+        enforce_rate_limit("sign_in_code_pair", (body["email"], get_client_address(request)))
         enforce_rate_limit("sign_in_code_address", body["email"])
         enqueue_on_commit(tasks.send_sign_in_code, body["email"], body.get("language"))
         return Response(status=204)
@@ -33,10 +34,11 @@ class VerificationView(PublicView):
     )
     def post(self, request: Request) -> Response:
         body = self.parse_body(serializers.VerificationSerializer)
-        enforce_rate_limit("sign_in_attempt_address", body["email"])
+        enforce_rate_limit("sign_in_attempt_pair", (body["email"], get_client_address(request)))
         if "code" in body:
             user = services.verify_sign_in_code(body["email"], body["code"])
         else:
+            enforce_rate_limit("password_address", body["email"])
             user = services.verify_password(body["email"], body["password"])
         token = services.create_session(user, body["device_name"], body.get("platform", ""))
         return Response(serializers.SignInSerializer({"token": token, "user": user}).data)
@@ -66,7 +68,7 @@ class PasswordView(PhoneView):
     @extend_schema(request=serializers.PasswordSerializer, responses={204: None})
     def put(self, request: Request) -> Response:
         password = self.parse_body(serializers.PasswordSerializer)["password"]
-        enforce_rate_limit("sign_in_attempt_address", self.user.email)
+        enforce_rate_limit("password_address", self.user.email)
         services.change_password(self.user, password)
         return Response(status=204)
 

@@ -21,6 +21,8 @@ class ErrorCode(TextChoices):
     INVALID_CODE = "invalid_code"
     INVALID_CREDENTIALS = "invalid_credentials"
     WEAK_PASSWORD = "weak_password"
+    MANAGER_PASSWORD = "manager_password"
+    LAST_MANAGER = "last_manager"
     INVALID_PAIRING_CODE = "invalid_pairing_code"
     TOO_MANY_STREAMS = "too_many_streams"
     HOUSEHOLD_FULL = "household_full"

@@ -9,6 +9,7 @@ from accounts.models import User
 from common.events import Audience, Resource, publish_data_change
 from entrances.models import AccessGrant, Entrance
 from properties.models import Membership
+from properties.selectors import lock_unit
 
 
 def get_granted_entrance_ids(membership: Membership) -> set[UUID]:
@@ -49,6 +50,7 @@ def select_unlock_membership(
 
 @transaction.atomic
 def replace_grants(membership: Membership, entrance_ids: Iterable[UUID]) -> None:
+    lock_unit(membership.tenancy.unit_id)
     membership.grants.all().delete()
     AccessGrant.objects.bulk_create(
         AccessGrant(membership=membership, entrance_id=entrance_id) for entrance_id in entrance_ids

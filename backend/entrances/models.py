@@ -165,7 +165,8 @@ class UnlockEvent(UuidModel):
 
     class Meta:
         indexes = [
-            models.Index(fields=["tenancy", "-at", "-id"], name="unlock_tenancy_history"),
+            # There is no (tenancy, at) index. The planner would prefer it for a source that is
+            # common elsewhere, and then read all of a tenancy's rows that have another source.
             models.Index(fields=["tenancy", "source", "-at", "-id"], name="unlock_source_history"),
             models.Index(fields=["property", "-at", "-id"], name="unlock_property_history"),
             models.Index(fields=["deadline"], condition=Q(result="pending"), name="unlock_pending"),
@@ -180,7 +181,7 @@ class UnlockEvent(UuidModel):
         return message_keys.get(self.result)
 
 
-def build_stayed_shut_filter(prefix: str = "") -> Q:
+def build_no_pulse_filter(prefix: str = "") -> Q:
     """Matches the unlock events, reached through `prefix`, that certainly caused no pulse."""
     is_refused = Q(**{f"{prefix}result__in": [UnlockResult.DENIED, UnlockResult.OFFLINE]})
     return is_refused | Q(**{f"{prefix}outcome": CommandOutcome.EXPIRED})

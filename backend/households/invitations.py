@@ -13,6 +13,7 @@ from entrances.grants import replace_grants
 from households.announcements import announce_membership_change
 from households.mails import build_invitation_mail
 from properties.models import Membership, MembershipStatus, Role, Tenancy, Unit
+from properties.selectors import lock_unit
 
 MEMBER_LIMIT = 6
 HOLDER_INVITE_LIFETIME = timedelta(days=7)
@@ -21,11 +22,6 @@ MANAGER_INVITE_LIFETIME = timedelta(days=30)
 
 def compute_invite_expiry(invited_by: User | None) -> datetime:
     return timezone.now() + (HOLDER_INVITE_LIFETIME if invited_by else MANAGER_INVITE_LIFETIME)
-
-
-def lock_unit(unit_id: UUID) -> None:
-    """Orders the changes to a unit's memberships until the transaction ends."""
-    Unit.objects.select_for_update(no_key=True).get(id=unit_id)
 
 
 def count_members(tenancy: Tenancy) -> int:
@@ -57,7 +53,7 @@ def invite_member(
 ) -> Membership:
     """`inviter` is the holder, or None for a manager.
 
-    `language` and `display_name` apply only if the address has no account yet.
+    An existing account keeps its own language and name.
     """
     lock_unit(unit.id)
     if inviter and not Membership.objects.active().filter(id=inviter.id).exists():
@@ -78,7 +74,10 @@ def invite_member(
     if role == Role.HOLDER and tenancy.memberships.not_removed().filter(role=role).exists():
         raise ApiError(409, ErrorCode.ALREADY_MEMBER, f"Unit {unit.name} already has a holder.")
     membership = tenancy.memberships.create(
-        user=user, role=role, invited_by=inviter.user if inviter else None
+        user=user,
+        role=role,
+        invited_by=inviter.user if inviter else None,
+        invited_name=display_name,
     )
     replace_grants(membership, entrance_ids)
     renew_invitation(membership)

@@ -9,14 +9,14 @@ from accounts.services import revoke_sessions
 from calls.services import end_membership_calls
 from common.tasks import enqueue_mail
 from households.announcements import announce_membership_change
-from households.invitations import lock_unit
 from households.mails import build_removal_mail
 from passes.revocation import revoke_passes
 from passes.selectors import filter_live_passes
 from properties.models import Membership, MembershipStatus, Role, Tenancy
+from properties.selectors import lock_unit
 
 
-def mark_removed(membership: Membership) -> None:
+def mark_membership_removed(membership: Membership) -> None:
     membership.status = MembershipStatus.REMOVED
     membership.save(update_fields=["status"])
     end_membership_calls(membership)
@@ -28,22 +28,26 @@ def move_out(tenancy: Tenancy) -> None:
     """Ends the unit's memberships, invitations, passes and calls. Nobody is signed out."""
     lock_unit(tenancy.unit_id)
     for membership in tenancy.memberships.not_removed():
-        mark_removed(membership)
+        mark_membership_removed(membership)
     revoke_passes(tenancy.passes.all())
     Tenancy.objects.filter(id=tenancy.id, ended_at=None).update(ended_at=timezone.now())
 
 
 @transaction.atomic
 def end_membership(membership: Membership) -> None:
-    """The whole tenancy ends with its active holder, or with its last member."""
+    """The whole tenancy ends with its holder or its last member, so no new holder inherits it.
+
+    Only staff outlast a holder who never accepted.
+    """
     lock_unit(membership.tenancy.unit_id)
     membership.refresh_from_db(fields=["role", "status"])
-    is_holder = membership.role == Role.HOLDER and membership.status == MembershipStatus.ACTIVE
     others = membership.tenancy.memberships.not_removed().exclude(id=membership.id)
-    if is_holder or not others.exists():
+    other_roles = set(others.values_list("role", flat=True))
+    has_household = membership.status == MembershipStatus.ACTIVE or Role.HOUSEHOLD in other_roles
+    if (membership.role == Role.HOLDER and has_household) or not other_roles:
         move_out(membership.tenancy)
     else:
-        mark_removed(membership)
+        mark_membership_removed(membership)
 
 
 @transaction.atomic

@@ -47,8 +47,13 @@ def announce_arrival(
 ) -> None:
     """Tells the host, unless they were just told or have ignored this pass's recent arrivals."""
     now = timezone.now()
-    ignored = guest_pass.arrivals.filter(at__gt=now - ARRIVAL_LIMIT_PERIOD, is_admitted=False)
-    if is_guest_waiting(guest_pass, entrance.id) or ignored.count() >= MAX_ARRIVALS_PER_PERIOD:
+    unadmitted_arrivals = guest_pass.arrivals.filter(
+        at__gt=now - ARRIVAL_LIMIT_PERIOD, is_admitted=False
+    )
+    if (
+        is_guest_waiting(guest_pass, entrance.id)
+        or unadmitted_arrivals.count() >= MAX_ARRIVALS_PER_PERIOD
+    ):
         return
     arrival = guest_pass.arrivals.create(
         entrance=entrance, host=host, reason=reason, expires_at=now + ARRIVAL_DURATION

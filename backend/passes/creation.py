@@ -14,7 +14,8 @@ from passes.codes import generate_code, generate_url_token
 from passes.models import Pass, PassKind
 from passes.schedule import WeeklyWindow, get_end_of_day
 from passes.selectors import count_live_pins
-from properties.models import Membership, Unit
+from properties.models import Membership
+from properties.selectors import lock_unit
 
 MAX_DURATION = timedelta(days=90)
 MAX_LEAD_TIME = timedelta(days=366)
@@ -96,8 +97,7 @@ def create_pass(
     is_delivery: bool = False,
 ) -> Pass:
     """A repeated `idempotency_key` returns the first request's pass."""
-    # The lock orders this against the unit's other creations, a removal and a move-out.
-    unit = Unit.objects.select_for_update(no_key=True).get(id=membership.tenancy.unit_id)
+    unit = lock_unit(membership.tenancy.unit_id)
     if repeated_pass := find_repeated_pass(idempotency_key, membership):
         return repeated_pass
     guest_pass = Pass(

@@ -16,7 +16,7 @@ from passes.guessing import KeypadRefusal, look_up_pin
 from passes.models import Pass, PassKind, PassUse
 from passes.notifications import notify_pass_use
 from passes.refusals import TIME_REFUSALS, list_refusals
-from passes.selectors import find_host, list_passes_with_details
+from passes.selectors import DELIVERY_VISIT_DURATION, find_host, list_passes_with_details
 
 REFUSAL_MERGE_PERIOD = timedelta(minutes=2)
 
@@ -65,7 +65,7 @@ def record_attempt(pass_id: UUID, entrance: Entrance, idempotency_key: str) -> P
         denial_code=refusals[0] if refusals else None,
         idempotency_key=idempotency_key,
     )
-    return guest_pass.uses.create(entrance=entrance, unlock_event=event)
+    return guest_pass.uses.create(entrance=entrance, unlock_event=event, at=event.at)
 
 
 @transaction.atomic
@@ -99,6 +99,13 @@ def wait_for_outcome(event: UnlockEvent) -> EntryOutcome:
     )
 
 
+def extend_delivery_pass(use: PassUse) -> None:
+    """A delivery that starts just before midnight keeps its whole window."""
+    if use.guest_pass.is_delivery and use.guest_pass.use_count == 0:
+        end = use.at + DELIVERY_VISIT_DURATION
+        Pass.objects.filter(id=use.guest_pass_id, valid_to__lt=end).update(valid_to=end)
+
+
 def submit_entry(
     entrance: Entrance, idempotency_key: str, *, kind: str, code: str, unit_id: UUID | None = None
 ) -> EntryOutcome:
@@ -116,5 +123,6 @@ def submit_entry(
     assert attempt.unlock_event is not None
     outcome = wait_for_outcome(attempt.unlock_event)
     if PassUse.objects.counted().filter(id=attempt.id).exists():
+        extend_delivery_pass(attempt)
         notify_pass_use(attempt.guest_pass, entrance)
     return outcome

@@ -7,7 +7,7 @@ from django.db.models import Q
 from django.utils import timezone
 
 from common.models import UuidModel
-from entrances.models import Entrance, UnlockEvent, build_stayed_shut_filter
+from entrances.models import Entrance, UnlockEvent, build_no_pulse_filter
 from passes.schedule import WeeklyWindow, find_opening_time
 from properties.models import Membership, Property, Tenancy
 
@@ -91,21 +91,27 @@ class Pass(UuidModel):
 class PassUseQuerySet(models.QuerySet["PassUse"]):
     def counted(self) -> Self:
         """The entries that cost a use: all except those where the door certainly stayed shut."""
-        return self.exclude(build_stayed_shut_filter("unlock_event__"))
+        return self.exclude(build_no_pulse_filter("unlock_event__"))
 
 
 class PassUse(UuidModel):
     """An entry or a refused attempt with a known pass."""
 
-    guest_pass = models.ForeignKey(Pass, models.CASCADE, related_name="uses")
+    guest_pass = models.ForeignKey(Pass, models.CASCADE, related_name="uses", db_index=False)
     entrance = models.ForeignKey(Entrance, models.CASCADE, related_name="+")
     # Null once the retention purge has deleted the event. The use then still counts.
     unlock_event = models.OneToOneField(
         UnlockEvent, models.SET_NULL, null=True, related_name="pass_use"
     )
+    # Equals the event's `at`, so that History pages through a pass's uses in one index.
     at = models.DateTimeField(default=timezone.now)
 
     objects = PassUseQuerySet.as_manager()
+
+    class Meta:
+        indexes = [
+            models.Index(fields=["guest_pass", "-at", "-unlock_event"], name="pass_use_history")
+        ]
 
 
 class GuestArrival(UuidModel):

@@ -8,6 +8,7 @@ from django.http import HttpRequest, HttpResponse, HttpResponseRedirect
 from django.utils import timezone, translation
 from django.views.decorators.http import require_safe
 
+from common.error_handlers import OUTAGE_ERRORS, convert_exception
 from common.errors import ApiError
 from common.events import Audience, Resource, publish_data_change
 from common.languages import Language
@@ -23,7 +24,7 @@ PassHandler = Callable[[HttpRequest, Pass], HttpResponse]
 
 
 def render_unavailable_page(request: HttpRequest, status: int) -> HttpResponse:
-    context = {"languages": Language.choices, "is_rate_limited": status == 429}
+    context = {"languages": Language.choices, "is_temporary": status != 404}
     return render_page(request, "passes/unavailable.html", context, status)
 
 
@@ -35,9 +36,9 @@ def resolve_guest_token(handler: PassHandler) -> Callable[..., HttpResponse]:
     def handle_request(request: HttpRequest, token: str) -> HttpResponse:
         try:
             enforce_rate_limit("anonymous_client", get_client_address(request))
-        except ApiError as error:
-            return render_unavailable_page(request, error.status)
-        guest_pass = list_passes_with_details().filter(guest_token=token).first()
+            guest_pass = list_passes_with_details().filter(guest_token=token).first()
+        except (ApiError, *OUTAGE_ERRORS) as error:
+            return render_unavailable_page(request, convert_exception(error).status)
         if guest_pass is None:
             return render_unavailable_page(request, 404)
         with translation.override(get_page_language(request)):
@@ -87,7 +88,7 @@ def show_guest_page(request: HttpRequest, guest_pass: Pass) -> HttpResponse:
 
 @resolve_guest_token
 def get_qr_image(request: HttpRequest, guest_pass: Pass) -> HttpResponse:
-    if guest_pass.kind != PassKind.PASS:
+    if guest_pass.kind != PassKind.PASS or not guest_pass.is_live():
         return render_unavailable_page(request, 404)
     return HttpResponse(render_share_image(guest_pass), content_type="image/png")
 

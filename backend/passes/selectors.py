@@ -21,11 +21,13 @@ def annotate_status(passes: QuerySet[Pass]) -> QuerySet[Pass]:
     uses = PassUse.objects.counted().filter(guest_pass=OuterRef("id"))
     counts = uses.values("guest_pass").annotate(count=Count("id")).values("count")
     use_count = Coalesce(Subquery(counts), 0)
-    is_visit_over = Q(is_delivery=True, first_used_at__lte=now - DELIVERY_VISIT_DURATION)
+    is_delivery_window_expired = Q(
+        is_delivery=True, first_used_at__lte=now - DELIVERY_VISIT_DURATION
+    )
     status = Case(
         When(revoked_at__isnull=False, then=Value(PassStatus.REVOKED)),
         When(max_uses__isnull=False, max_uses__lte=use_count, then=Value(PassStatus.USED_UP)),
-        When(is_visit_over, then=Value(PassStatus.USED_UP)),
+        When(is_delivery_window_expired, then=Value(PassStatus.USED_UP)),
         When(valid_to__lte=now, then=Value(PassStatus.EXPIRED)),
         When(valid_from__gt=now, then=Value(PassStatus.SCHEDULED)),
         default=Value(PassStatus.ACTIVE),
@@ -83,3 +85,11 @@ def is_managed_by(guest_pass: Pass, membership: Membership) -> bool:
 
 def list_active_keypad_alerts() -> QuerySet[KeypadAlert]:
     return KeypadAlert.objects.filter(ends_at__gt=timezone.now())
+
+
+def can_see_code(guest_pass: Pass, viewer: Membership, granted_entrance_ids: set[UUID]) -> bool:
+    """Whoever knows the code can use it, so it must open nothing outside the viewer's grant."""
+    if guest_pass.membership_id == viewer.id:
+        return True
+    entrance_ids = {entrance.id for entrance in guest_pass.entrances.all()}
+    return viewer.role == Role.HOLDER and entrance_ids <= granted_entrance_ids

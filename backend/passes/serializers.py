@@ -9,7 +9,9 @@ from entrances.serializers import FINAL_RESULT_CHOICES
 from passes import links
 from passes.models import Pass, PassKind, PassStatus
 from passes.schedule import WeeklyWindow
-from passes.selectors import is_managed_by
+from passes.selectors import can_see_code, is_managed_by
+
+SECRET_FIELDS = ["code", "guest_url", "qr_image_url", "apple_wallet_url", "google_wallet_url"]
 
 
 class PassQuerySerializer(serializers.Serializer[Any]):
@@ -53,7 +55,8 @@ class NewPassSerializer(NewDeliveryPassSerializer):
 
 
 class PassSerializer(serializers.Serializer[Any]):
-    # context["viewer"] is the requester's membership in the pass's unit.
+    # context["viewer"] is the requester's membership in the pass's unit, and
+    # context["granted_entrance_ids"] is its grant.
     id = serializers.UUIDField()
     created_by = serializers.UUIDField(source="membership.user_id", allow_null=True)
     created_by_name = serializers.SerializerMethodField()
@@ -64,7 +67,10 @@ class PassSerializer(serializers.Serializer[Any]):
     unit_name = serializers.CharField(source="tenancy.unit.name")
     label = serializers.CharField()  # type: ignore[assignment]
     kind = serializers.ChoiceField(PassKind.choices)
-    code = serializers.CharField(help_text="The six digits, or the text of the QR code.")
+    code = serializers.CharField(
+        allow_null=True,
+        help_text="The six digits, or the text of the QR code. Like the URLs, it is null except for the creator and for a holder who may open all of the entrances.",
+    )
     entrance_ids = serializers.SerializerMethodField()
     entrance_names = serializers.SerializerMethodField()
     valid_from = serializers.DateTimeField()
@@ -82,6 +88,12 @@ class PassSerializer(serializers.Serializer[Any]):
     google_wallet_url = serializers.SerializerMethodField()
     created_at = serializers.DateTimeField()
 
+    def to_representation(self, instance: Pass) -> dict[str, Any]:
+        fields = super().to_representation(instance)
+        if can_see_code(instance, self.context["viewer"], self.context["granted_entrance_ids"]):
+            return fields
+        return {**fields, **dict.fromkeys(SECRET_FIELDS)}
+
     def get_created_by_name(self, guest_pass: Pass) -> str:
         return guest_pass.membership.user.get_short_name() if guest_pass.membership else ""
 
@@ -94,7 +106,7 @@ class PassSerializer(serializers.Serializer[Any]):
     def get_can_revoke(self, guest_pass: Pass) -> bool:
         return guest_pass.is_live() and is_managed_by(guest_pass, self.context["viewer"])
 
-    def get_guest_url(self, guest_pass: Pass) -> str:
+    def get_guest_url(self, guest_pass: Pass) -> str | None:
         return links.build_guest_url(guest_pass)
 
     def get_qr_image_url(self, guest_pass: Pass) -> str | None:

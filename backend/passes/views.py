@@ -12,6 +12,7 @@ from common.errors import ApiError, ErrorCode
 from common.rate_limits import enforce_rate_limit
 from common.views import IDEMPOTENCY_KEY_PARAMETER
 from entrances.authentication import PanelView
+from entrances.grants import get_granted_entrance_ids
 from entrances.serializers import UnlockEventSerializer
 from passes import serializers
 from passes.arrivals import admit_guest, filter_open_arrivals, list_host_arrivals
@@ -21,13 +22,18 @@ from passes.events import GuestArrivalSerializer
 from passes.models import Pass
 from passes.revocation import revoke_passes
 from passes.selectors import get_visible_pass, is_managed_by, list_unit_passes
+from properties.models import Membership
 from properties.selectors import get_active_membership
+
+
+def build_context(viewer: Membership) -> dict[str, Any]:
+    return {"viewer": viewer, "granted_entrance_ids": get_granted_entrance_ids(viewer)}
 
 
 class PassView(PhoneView):
     def respond_with_pass(self, pass_id: UUID, status: int = 200) -> Response:
         guest_pass, viewer = get_visible_pass(self.user, pass_id)
-        serializer = serializers.PassSerializer(guest_pass, context={"viewer": viewer})
+        serializer = serializers.PassSerializer(guest_pass, context=build_context(viewer))
         return Response(serializer.data, status=status)
 
     def handle_creation(self, create: Callable[..., Pass], fields: dict[str, Any]) -> Response:
@@ -46,7 +52,7 @@ class PassListView(PassView):
         query = self.parse_query(serializers.PassQuerySerializer)
         viewer = get_active_membership(self.user, query["membership_id"])
         passes = list_unit_passes(viewer.tenancy_id)
-        serializer = serializers.PassSerializer(passes, many=True, context={"viewer": viewer})
+        serializer = serializers.PassSerializer(passes, many=True, context=build_context(viewer))
         return Response(serializer.data)
 
     @extend_schema(

@@ -7,8 +7,10 @@ from django.utils.translation import gettext as _
 
 from accounts.models import User
 from accounts.services import revoke_sessions
+from common.errors import ApiError, ErrorCode
 from common.mail import Mail
 from common.tasks import enqueue_mail
+from entrances.models import UnlockEvent
 from households.removal import end_membership
 from passes.models import Pass
 from passes.revocation import revoke_passes
@@ -19,13 +21,17 @@ from properties.models import Property
 @transaction.atomic
 def request_deletion(user: User) -> DeletionRequest:
     """Ends the user's sessions, memberships and passes now. A job erases the data."""
+    other_managers = User.objects.filter(is_active=True).exclude(id=user.id)
+    if Property.objects.filter(managers=user).exclude(managers__in=other_managers).exists():
+        raise ApiError(409, ErrorCode.LAST_MANAGER, "The user is a property's only manager.")
     request = DeletionRequest.objects.get_or_create(user=user)[0]
-    memberships = list(user.memberships.not_removed().with_property())
+    # Like every other writer, this locks units before passes. The order prevents a deadlock.
+    memberships = list(user.memberships.not_removed().with_property().order_by("tenancy__unit"))
     request.properties.add(*{membership.tenancy.unit.property for membership in memberships})
     User.objects.filter(id=user.id).update(is_active=False)
-    revoke_passes(Pass.objects.filter(membership__user=user))
     for membership in memberships:
         end_membership(membership)
+    revoke_passes(Pass.objects.filter(membership__user=user))
     revoke_sessions(user.sessions.all())
     return request
 
@@ -63,7 +69,9 @@ def complete_deletion(request_id: UUID) -> None:
             for manager in managed_property.managers.filter(is_active=True):
                 build_notice = partial(build_manager_notice, user, managed_property)
                 enqueue_mail(manager.email, manager.get_language(), build_notice)
-        Pass.objects.filter(membership__user=user).update(label="")
+        # An idempotency key starts with its user's ID.
+        Pass.objects.filter(membership__user=user).update(label="", idempotency_key=None)
+        UnlockEvent.objects.filter(user=user).update(idempotency_key=None)
         user.delete()
         request.user, request.status, request.completed_at = (
             None,

@@ -4,7 +4,7 @@ from django.db import transaction
 from django.utils import timezone
 
 from calls.models import Call
-from entrances.models import UnlockEvent, build_stayed_shut_filter
+from entrances.models import UnlockEvent, build_no_pulse_filter
 from passes.models import PassUse
 from properties.models import Property
 
@@ -26,7 +26,7 @@ def purge_unlock_events(property: Property, cutoff: datetime) -> None:
         with transaction.atomic():
             # A use without an event counts, so those that do not count go with their event.
             uses = PassUse.objects.filter(unlock_event__in=batch)
-            uses.filter(build_stayed_shut_filter("unlock_event__")).delete()
+            uses.filter(build_no_pulse_filter("unlock_event__")).delete()
             UnlockEvent.objects.filter(id__in=batch).delete()
 
 

@@ -130,6 +130,8 @@ class Membership(UuidModel):
     )
     # The holder who sent the invitation. Null if a manager did.
     invited_by = models.ForeignKey(User, models.SET_NULL, null=True, blank=True, related_name="+")
+    # The name that the inviting manager typed.
+    invited_name = models.CharField(max_length=60, blank=True)
     invite_expires_at = models.DateTimeField(null=True, blank=True)
     show_name_on_panel = models.BooleanField(default=False)
     dnd_enabled = models.BooleanField(default=False)
@@ -163,7 +165,13 @@ class Membership(UuidModel):
         ]
 
     def __str__(self) -> str:
-        return f"{self.user.get_short_name()} ({self.tenancy.unit})"
+        return f"{self.get_visible_name()} ({self.tenancy.unit})"
+
+    def get_visible_name(self) -> str:
+        """An account's own name stays private until its user accepts the invitation."""
+        if self.status == MembershipStatus.ACTIVE:
+            return self.user.get_short_name()
+        return self.invited_name or self.user.email.partition("@")[0]
 
     def is_in_do_not_disturb(self, at: datetime, zone: ZoneInfo) -> bool:
         """The schedule includes its start, excludes its end and may cross midnight."""

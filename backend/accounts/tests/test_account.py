@@ -1,3 +1,4 @@
+from accounts.models import User
 from push.models import Device
 from testing.client import get_error
 from testing.factories import sign_in_phone
@@ -63,3 +64,11 @@ def test_common_password_is_refused(holder):
     response = holder.put("/me/password", {"password": "password123"})
 
     assert get_error(response) == (400, "weak_password")
+
+
+def test_manager_cannot_set_console_password_from_phone(holder):
+    User.objects.update(is_staff=True)
+
+    response = holder.put("/me/password", {"password": "a long passphrase"})
+
+    assert get_error(response) == (403, "manager_password")

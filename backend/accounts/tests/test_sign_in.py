@@ -117,3 +117,11 @@ def test_wrong_password_is_not_a_401(user):
 @pytest.mark.parametrize("fields", [{}, {"code": "123456", "password": PASSWORD}])
 def test_verify_requires_exactly_one_secret(user, fields):
     assert get_error(verify(**fields)) == (400, "validation_error")
+
+
+def test_one_client_cannot_lock_another_out(user, anonymous):
+    for _ in range(20):
+        verify(password="wrong")
+
+    body = {"email": EMAIL, "code": create_sign_in_code(user)}
+    assert anonymous.post("/auth/verify", body, REMOTE_ADDR="127.0.0.2").status_code == 200

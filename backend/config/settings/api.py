@@ -11,6 +11,8 @@ REST_FRAMEWORK = {
     "DEFAULT_METADATA_CLASS": None,
     "DEFAULT_SCHEMA_CLASS": "drf_spectacular.openapi.AutoSchema",
     "EXCEPTION_HANDLER": "common.error_handlers.handle_api_exception",
+    # An error can quote a lone surrogate from the request, which UTF-8 cannot encode.
+    "UNICODE_JSON": False,
     "URL_FORMAT_OVERRIDE": None,
 }
 
@@ -69,8 +71,11 @@ RATE_LIMITS: dict[str, str] = {
     "media": "2000/minute",
     "anonymous_client": "600/minute",
     "sign_in_client": "60/10 minutes",
-    "sign_in_code_address": "5/15 minutes;20/day",
-    "sign_in_attempt_address": "15/15 minutes;100/day",
+    # A pair is an e-mail address and a client address. One client cannot spend an address's limit.
+    "sign_in_code_pair": "5/15 minutes;10/day",
+    "sign_in_code_address": "30/day",
+    "sign_in_attempt_pair": "15/15 minutes;50/day",
+    "password_address": "100/day",
     "pairing_client": "20/10 minutes",
     "call_unit": "6/minute;40/hour",
     "call_reply": "10/minute",
@@ -79,6 +84,7 @@ RATE_LIMITS: dict[str, str] = {
     "test_ring_session": "5/minute",
     "pass_creation_user": "100/hour",
     "entry_panel": "60/minute",
+    "console_reset_address": "5/15 minutes;20/day",
     "console_sign_in_address": "10/15 minutes",
     **environ.Env().json("RATE_LIMITS", default={}),
 }

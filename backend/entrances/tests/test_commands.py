@@ -8,7 +8,7 @@ from hypothesis import strategies as st
 
 from common.redis import get_redis
 from entrances.commands import build_result_key
-from entrances.models import UnlockEvent, UnlockSource, build_stayed_shut_filter
+from entrances.models import UnlockEvent, UnlockSource, build_no_pulse_filter
 from entrances.tasks import finalize_overdue_unlocks
 from entrances.unlocks import start_unlock, wait_for_report
 from testing.client import get_error
@@ -133,8 +133,8 @@ def test_command_is_claimed_once_and_only_before_deadline(
         elif step == "wait":
             time_machine.shift(timedelta(seconds=4))
 
-    has_stayed_shut = UnlockEvent.objects.filter(build_stayed_shut_filter(), id=command.id).exists()
+    is_marked_no_pulse = UnlockEvent.objects.filter(build_no_pulse_filter(), id=command.id).exists()
     assert len(claim_times) <= 1
     assert all(time < command.deadline for time in claim_times)
-    assert not (claim_times and has_stayed_shut)
+    assert not (claim_times and is_marked_no_pulse)
     assert claim_times or get_result(command) != "ok"

@@ -116,3 +116,11 @@ def test_entrance_list_filters_by_property(holder, outsider):
     entrances = holder.get("/entrances", {"propertyId": gate.property_id}).json()
 
     assert [entrance["name"] for entrance in entrances] == ["Main gate"]
+
+
+def test_simultaneous_grant_edits_do_not_merge(building, holder):
+    entrances = [create_entrance(building, name) for name in ("Garage", "Gym", "Pool", "Roof")]
+
+    run_simultaneously([lambda e=e: replace_grants(holder.membership, [e.id]) for e in entrances])
+
+    assert holder.membership.grants.count() == 1

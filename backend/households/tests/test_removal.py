@@ -4,7 +4,7 @@ from households.removal import move_out
 from passes.models import Pass
 from push.models import Device
 from testing.client import get_error
-from testing.factories import create_membership, create_pass, sign_in_member
+from testing.factories import create_membership, create_pass, sign_in_member, sign_in_phone
 from testing.history import create_unlock_event
 
 
@@ -110,4 +110,15 @@ def test_next_tenant_sees_no_earlier_history(unit, holder, door):
     create_unlock_event(holder.membership, door)
     move_out(holder.membership.tenancy)
 
+    assert sign_in_member(unit).get("/history").json()["results"] == []
+
+
+def test_holder_who_declines_leaves_no_household_for_next_holder(unit, door):
+    invitation = create_membership(unit, status="invited")
+    partner = sign_in_member(unit, "household")
+    create_unlock_event(partner.membership, door)
+
+    sign_in_phone(invitation.user).post(f"/memberships/{invitation.id}/decline")
+
+    assert partner.get("/memberships").json() == []
     assert sign_in_member(unit).get("/history").json()["results"] == []

@@ -67,3 +67,14 @@ def test_failed_entry_does_not_start_visit(delivery, panel, fake_gateway, time_m
     time_machine.move_to(from_now(hours=1))
 
     assert get_entry_result(panel, delivery) == "ok"
+
+
+def test_visit_that_starts_before_midnight_may_finish_after_it(
+    delivery, gate_panel, panel, time_machine
+):
+    time_machine.move_to("2027-02-01T23:58:00-05:00", tick=False)
+    get_entry_result(gate_panel, delivery)
+
+    time_machine.move_to("2027-02-02T00:01:00-05:00", tick=False)
+
+    assert get_entry_result(panel, delivery) == "ok"

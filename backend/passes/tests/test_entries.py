@@ -70,7 +70,7 @@ def test_entry_while_entrance_is_offline_costs_no_use(holder, door, panel):
 @pytest.mark.parametrize(
     ("outcome", "expected_uses"), [("relay_error", 0), ("expired", 0), (None, 0), ("unknown", 1)]
 )
-def test_failed_unlock_costs_a_use_unless_door_certainly_stayed_shut(
+def test_failed_unlock_costs_a_use_unless_certainly_no_pulse(
     holder, door, panel, fake_gateway, request, outcome, expected_uses
 ):
     guest_pass = issue_pass(holder, [door], maxUses=1)

@@ -4,6 +4,7 @@ import pytest
 import segno
 from django.utils.html import escape
 from PIL import Image
+from redis import RedisError
 
 from passes.images import CARD_WIDTH, QR_SIZE, QR_TOP
 from passes.tests.helpers import HOSTILE_LABEL, from_now, issue_pass, present_pass, revoke_pass
@@ -110,3 +111,22 @@ def test_pin_has_no_qr_image(client, holder, door):
     pin = issue_pass(holder, [door], kind="pin")
 
     assert client.get(f"{pin['guestUrl']}/qr.png").status_code == 404
+
+
+def test_outage_shows_translated_page(client, monkeypatch):
+    def raise_outage(*args):
+        raise RedisError
+
+    monkeypatch.setattr("passes.pages.enforce_rate_limit", raise_outage)
+
+    response = client.get("/p/token?lang=fr")
+
+    assert response.status_code == 503
+    assert "Réessayez dans une minute" in response.text
+
+
+def test_image_of_revoked_pass_is_404(client, holder, door):
+    guest_pass = issue_pass(holder, [door])
+    revoke_pass(holder, guest_pass)
+
+    assert client.get(guest_pass["qrImageUrl"]).status_code == 404

@@ -1,6 +1,7 @@
 import pytest
 
 from accounts.models import User
+from entrances.models import UnlockEvent
 from passes.models import Pass
 from privacy.deletion import request_deletion
 from privacy.models import DeletionRequest
@@ -60,3 +61,18 @@ def test_user_and_manager_are_mailed_once(building, holder, mailoutbox, extra_ru
         complete_deletion_requests()
 
     assert [mail.to for mail in mailoutbox] == [[holder.user.email], ["manager@example.com"]]
+
+
+def test_history_keeps_no_user_id(member, door, fake_gateway):
+    member.post(f"/entrances/{door.id}/unlock")
+
+    member.post("/deletion-requests")
+
+    assert str(member.user.id) not in str(UnlockEvent.objects.values().get())
+
+
+@pytest.mark.parametrize(("other_manager_count", "expected_status"), [(0, 409), (1, 202)])
+def test_property_keeps_a_manager(building, holder, other_manager_count, expected_status):
+    building.managers.add(holder.user, *(create_user() for _ in range(other_manager_count)))
+
+    assert holder.post("/deletion-requests").status_code == expected_status

@@ -16,6 +16,8 @@ export default {
   invalid_code: 'That code is wrong or has expired.',
   invalid_credentials: "That e-mail and password don't match.",
   weak_password: "Choose a password of at least 10 characters that's hard to guess.",
+  manager_password: 'You manage a property, so change your password in the manager console.',
+  last_manager: "You're the only manager of a property. Add another manager in the console first.",
   invalid_pairing_code: 'That pairing code is wrong or has expired.',
   too_many_streams: 'Lintel is open on too many phones. Sign out on one of them.',
   household_full:

@@ -16,6 +16,10 @@ export default {
   invalid_code: 'El código es incorrecto o ha caducado.',
   invalid_credentials: 'El correo y la contraseña no coinciden.',
   weak_password: 'Elige una contraseña de al menos 10 caracteres y difícil de adivinar.',
+  manager_password:
+    'Como administras una propiedad, cambia tu contraseña en la consola de administración.',
+  last_manager:
+    'Nadie más administra una de tus propiedades. Añade antes a otra persona en la consola.',
   invalid_pairing_code: 'El código de vinculación es incorrecto o ha caducado.',
   too_many_streams: 'Lintel está abierto en demasiados teléfonos. Cierra la sesión en uno.',
   household_full:
@@ -29,7 +33,7 @@ export default {
   entrance_offline: 'Esta entrada está sin conexión.',
   entrance_timeout: 'La entrada no ha respondido',
   command_expired: 'La entrada no ha respondido',
-  call_already_answered: 'Ha contestado otro miembro',
+  call_already_answered: 'Contestó otro miembro',
   call_ended: 'La llamada ha terminado.',
   call_not_active: 'La llamada ya no está activa.',
   message_not_allowed: 'No se puede enviar un mensaje en esta llamada.',

@@ -17,6 +17,10 @@ export default {
   invalid_code: 'Ce code est incorrect ou a expiré.',
   invalid_credentials: 'L’adresse e-mail et le mot de passe ne correspondent pas.',
   weak_password: 'Choisissez un mot de passe d’au moins 10 caractères, difficile à deviner.',
+  manager_password:
+    'Vous gérez une résidence\u00a0: modifiez votre mot de passe dans la console de gestion.',
+  last_manager:
+    'Personne d’autre ne gère l’une de vos résidences. Ajoutez d’abord un gestionnaire dans la console.',
   invalid_pairing_code: 'Ce code d’association est incorrect ou a expiré.',
   too_many_streams: 'Lintel est ouvert sur trop de téléphones. Déconnectez-en un.',
   household_full:
@@ -35,12 +39,12 @@ export default {
   call_not_active: 'Cet appel n’est plus en cours.',
   message_not_allowed: 'Impossible d’envoyer un message pour cet appel.',
   invalid_image: 'Cette image est illisible.',
-  pass_not_started: 'Ce pass n’est pas encore valide.',
+  pass_not_started: 'Ce pass n’est pas encore valable.',
   pass_expired: 'Ce pass a expiré.',
   pass_revoked: 'Ce pass a été révoqué.',
   pass_used_up: 'Ce pass est épuisé.',
   pass_wrong_entrance: 'Ce pass n’ouvre pas cette entrée.',
-  pass_outside_hours: 'Ce pass n’est pas valide à cette heure.',
+  pass_outside_hours: 'Ce pass n’est pas valable à cette heure.',
   pass_unknown: 'Ce code n’est pas reconnu.',
   pass_window_invalid: 'La fin doit être après le début, et dans le futur.',
   pass_window_too_long: 'Un pass dure 90 jours au maximum.',
