@@ -39,7 +39,9 @@ class MediaView(ApiView):
             call = get_panel_call(self.credential, room)
             is_live = call.status in LIVE_STATUSES
         if not is_live:
-            raise ApiError(409, ErrorCode.CALL_NOT_ACTIVE, f"Call {room} is over for this client.")
+            raise ApiError(
+                409, ErrorCode.CALL_NOT_ACTIVE, f"Call {room} has ended for this client."
+            )
         return call
 
 

@@ -20,7 +20,9 @@ from push.notifications import Notification, notify_users
 def send_reply(phone_call: PhoneCall, preset: str = "", text: str = "") -> None:
     call = phone_call.call
     if phone_call.get_cancel_reason():
-        raise ApiError(409, ErrorCode.CALL_NOT_ACTIVE, f"Call {call.id} is over for this phone.")
+        raise ApiError(
+            409, ErrorCode.CALL_NOT_ACTIVE, f"Call {call.id} has ended for this session."
+        )
     enforce_rate_limit("call_reply", call.id)
     call.replies.create(author_id=phone_call.session.user_id, preset=preset, text=text)
     # An accept may have happened since the call was loaded.

@@ -69,27 +69,46 @@ def enforce_deadline(call: Call) -> None:
         close_call(call, CancelReason.MISSED if is_ringing else CancelReason.TIME_LIMIT)
 
 
-def accept_call(phone_call: PhoneCall) -> None:
-    call, session, now = phone_call.call, phone_call.session, timezone.now()
-    is_ringing = call.status == CallStatus.RINGING and not phone_call.recipient.stop_reason
-    if is_ringing and compare_and_set(
+@transaction.atomic
+def claim_call(phone_call: PhoneCall) -> None:
+    call, recipient, now = phone_call.call, phone_call.recipient, timezone.now()
+    if call.status != CallStatus.RINGING or recipient.stop_reason:
+        return
+    has_won = compare_and_set(
         call,
         Q(deadline__gt=now),
         status=CallStatus.ANSWERED,
         answered_at=now,
-        answered_by_id=session.user_id,
-        answered_session_id=session.id,
+        answered_by_id=phone_call.session.user_id,
+        answered_session_id=phone_call.session.id,
         deadline=now + MAX_CALL_DURATION,
-    ):
+    )
+    if not has_won:
+        return
+    # The update holds the row's lock, so this read sees a removal or decline that it waited for.
+    recipient.refresh_from_db(fields=["stop_reason"])
+    if recipient.stop_reason:
+        raise build_accept_error(call, ErrorCode.CALL_ENDED, recipient.stop_reason)
+
+
+def build_accept_error(call: Call, code: ErrorCode, reason: str) -> ApiError:
+    return ApiError(409, code, f"Call {call.id} has ended for this session.", cancel_reason=reason)
+
+
+def accept_call(phone_call: PhoneCall) -> None:
+    call = phone_call.call
+    was_winner = phone_call.is_winner()
+    claim_call(phone_call)
+    if phone_call.is_winner() and not was_winner:
         # The panel is first, because its event starts the video.
         announcements.announce_to_panel(call)
         announcements.stop_ringing(call, announcements.list_ringing_recipients(call))
         announcements.announce_to_history(call)
     enforce_deadline(call)
     if reason := phone_call.get_cancel_reason():
-        is_taken = call.answered_at is not None and not phone_call.is_winner()
-        code = ErrorCode.CALL_ALREADY_ANSWERED if is_taken else ErrorCode.CALL_ENDED
-        raise ApiError(409, code, f"Call {call.id} is over for this phone.", cancel_reason=reason)
+        is_answered_elsewhere = call.answered_at is not None and not phone_call.is_winner()
+        code = ErrorCode.CALL_ALREADY_ANSWERED if is_answered_elsewhere else ErrorCode.CALL_ENDED
+        raise build_accept_error(call, code, reason)
 
 
 @transaction.atomic

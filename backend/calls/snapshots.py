@@ -1,6 +1,7 @@
 from io import BytesIO
 
 from django.core.files.base import ContentFile
+from django.http import Http404, HttpResponse
 from PIL import JpegImagePlugin
 
 from calls.announcements import announce_to_history, list_ringing_recipients
@@ -42,3 +43,14 @@ def store_snapshot(call: Call, content: bytes) -> None:
     for recipient in list_ringing_recipients(call):
         publish_event(Audience.USER, recipient.membership.user_id, event)
     announce_to_history(call)
+
+
+def build_snapshot_response(call: Call) -> HttpResponse:
+    """The file can be missing after a restore, or while the retention purge runs."""
+    if not call.snapshot:
+        raise Http404
+    try:
+        with call.snapshot.open() as file:
+            return HttpResponse(file.read(), content_type="image/jpeg")
+    except FileNotFoundError as error:
+        raise Http404 from error

@@ -17,6 +17,7 @@ from calls.messages import send_reply
 from calls.models import Call, CallStatus, CancelReason
 from calls.ringing import start_test_ring
 from calls.selectors import get_phone_call, list_active_phone_calls
+from calls.snapshots import build_snapshot_response
 from calls.state import PhoneCall
 from common.errors import ApiError, ErrorCode
 from common.rate_limits import enforce_rate_limit
@@ -130,11 +131,9 @@ class ReplyView(PhoneView):
 class SnapshotView(PublicView):
     @extend_schema(responses={(200, "image/jpeg"): OpenApiTypes.BINARY})
     def get(self, request: Request, token: str) -> HttpResponse:
-        calls = Call.objects.exclude(snapshot="")
-        call = get_object_or_404(calls, id=links.parse_snapshot_token(token))
-        with call.snapshot.open() as file:
-            headers = {"Cache-Control": "private, max-age=3600"}
-            return HttpResponse(file.read(), content_type="image/jpeg", headers=headers)
+        return build_snapshot_response(
+            get_object_or_404(Call, id=links.parse_snapshot_token(token))
+        )
 
 
 class TestRingView(PhoneView):

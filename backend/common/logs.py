@@ -22,8 +22,13 @@ def get_request_start_time() -> datetime:
 
 
 class RequestIdFilter(logging.Filter):
+    """Adds the request ID, and drops the attributes in which libraries pass tokens."""
+
     def filter(self, record: logging.LogRecord) -> bool:
         record.request_id = current_request_id.get()
+        # Celery attaches a failed task's arguments as `data`, and Django the URL as `request`.
+        vars(record).pop("data", None)
+        vars(record).pop("request", None)
         return True
 
 

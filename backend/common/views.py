@@ -36,6 +36,11 @@ class ApiView(APIView):
     def check_throttles(self, request: Request) -> None:
         enforce_rate_limit(self.rate_limit_name, cast(UuidModel, request.auth).id)
 
+    def finalize_response(self, request: Request, response: Any, *args: Any, **kwargs: Any) -> Any:
+        # A phone's HTTP disk cache would keep PINs and snapshots after sign-out.
+        response["Cache-Control"] = "no-store"
+        return super().finalize_response(request, response, *args, **kwargs)
+
     def parse_body(self, serializer_class: type[serializers.Serializer[Any]]) -> Any:
         return validate_input(serializer_class, self.request.data)
 

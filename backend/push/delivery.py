@@ -11,6 +11,7 @@ from functools import cache
 
 import httpx
 from django.conf import settings
+from django.db import connection
 
 from accounts.models import Platform
 from push.apns import ApnsSender
@@ -69,6 +70,7 @@ def remove_dead_token(push: Push, invalid_since: float) -> None:
     registered_before = datetime.fromtimestamp(invalid_since, UTC)
     devices = Device.objects.filter(last_seen__lte=registered_before, **{field: push.token})
     devices.update(**{field: ""})
+    connection.close()
 
 
 def send_pushes(pushes: Iterable[Push], attempt_index: int) -> Iterator[tuple[Push, float]]:
@@ -80,6 +82,8 @@ def send_pushes(pushes: Iterable[Push], attempt_index: int) -> Iterator[tuple[Pu
         for push in pushes
         if push.token and push.get_remaining_seconds() > 0 and is_push_configured(push.platform)
     }
+    # Waiting tasks must not hold the pool's connections, or a slow service would delay all rings.
+    connection.close()
     for future in as_completed(push_by_future):
         push, result = push_by_future[future], future.result()
         if isinstance(result, Accepted):

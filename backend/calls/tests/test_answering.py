@@ -3,7 +3,11 @@ from datetime import timedelta
 import pytest
 
 from calls.models import Call
+from calls.selectors import get_phone_call
+from calls.services import accept_call
+from common.errors import ApiError
 from entrances.grants import replace_grants
+from households.removal import remove_member
 from testing.client import get_error
 from testing.concurrency import run_simultaneously
 from testing.factories import sign_in_phone
@@ -132,3 +136,13 @@ def test_winner_cannot_unlock_outside_grant(call_path, holder, fake_gateway):
     replace_grants(holder.membership, [])
 
     assert holder.post(f"{call_path}/unlock").json()["messageKey"] == "not_granted"
+
+
+def test_accept_that_was_loaded_before_removal_does_not_win(call_path, member):
+    stale_phone_call = get_phone_call(member.credential, Call.objects.get().id)
+    remove_member(member.membership, should_revoke_passes=False)
+
+    with pytest.raises(ApiError):
+        accept_call(stale_phone_call)
+
+    assert Call.objects.get().status == "ringing"

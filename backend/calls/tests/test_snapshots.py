@@ -56,3 +56,10 @@ def test_entrance_without_camera_has_no_snapshot_url(call_path, holder):
     Entrance.objects.update(has_camera=False)
 
     assert holder.get(call_path).json()["snapshotUrl"] is None
+
+
+def test_missing_file_is_404(snapshot_url, upload, anonymous, tmp_path):
+    upload(encode_image())
+    next(tmp_path.rglob("*.jpg")).unlink()
+
+    assert anonymous.get(snapshot_url).status_code == 404

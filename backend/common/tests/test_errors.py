@@ -73,3 +73,9 @@ async def test_oversized_body_is_refused_before_it_is_read(path, header, expecte
     message = await ApplicationCommunicator(application, scope).receive_output(10)
 
     assert message["status"] == expected_status
+
+
+def test_error_can_quote_lone_surrogate(holder):
+    response = holder.patch("/me", '{"locale": "\\ud800"}', content_type="application/json")
+
+    assert get_error(response) == (400, "validation_error")

@@ -31,3 +31,16 @@ def test_proxy_request_id_is_returned(client):
 
 def test_pages_have_content_security_policy(client):
     assert "default-src 'self'" in client.get("/invite/")["Content-Security-Policy"]
+
+
+def test_log_output_omits_task_arguments_and_request_urls():
+    [handler] = [handler for handler in logging.root.handlers if handler.name == "stderr"]
+    record = logging.makeLogRecord({"data": {"args": "secret"}, "request": "/p/secret"})
+
+    handler.filter(record)
+
+    assert "secret" not in handler.format(record)
+
+
+def test_api_responses_are_not_cached(holder):
+    assert holder.get("/me")["Cache-Control"] == "no-store"

@@ -4,6 +4,7 @@ from dataclasses import asdict
 
 import httpx
 import pytest
+from django.db import connection
 
 from push.delivery import send_pushes
 from push.messages import Accepted, DeadToken, Retry
@@ -96,3 +97,12 @@ def test_queued_notification_is_dropped_after_sign_out(holder, push_sender):
     deliver_pushes([asdict(push)])
 
     assert push_sender.pushes == []
+
+
+def test_waiting_for_a_push_holds_no_database_connection(holder, push_sender):
+    push_sender.results = [Retry("HTTP 503", 1)]
+    connection.ensure_connection()
+
+    next(send_pushes([build_test_push()], 0))
+
+    assert connection.connection is None
