@@ -44,11 +44,15 @@ class SignInForm(AdminAuthenticationForm):
         return super().clean()
 
 
-class EmailForm(forms.Form):
-    email = forms.EmailField(label="E-mail", max_length=254)
+class NormalizedEmailField(forms.EmailField):
+    """Normalizes before it validates, because lowercasing can change the length and alphabet."""
 
-    def clean_email(self) -> str:
-        return normalize_email(self.cleaned_data["email"])
+    def to_python(self, value: Any) -> str:
+        return normalize_email(super().to_python(value) or "")
+
+
+class EmailForm(forms.Form):
+    email = NormalizedEmailField(label="E-mail", max_length=254)
 
 
 class AccountPageMixin(FormMixin[Any]):
@@ -90,7 +94,7 @@ def request_password_reset(request: HttpRequest) -> HttpResponse:
     if form.is_valid():
         email = form.cleaned_data["email"]
         try:
-            validate_attempt_rate(request, "sign_in_code_address", email)
+            validate_attempt_rate(request, "console_reset_address", email)
         except ValidationError as error:
             form.add_error(None, error)
         else:

@@ -37,7 +37,9 @@ def mail_managers(
 @transaction.atomic
 def report_new_outages() -> None:
     cutoff = timezone.now() - OFFLINE_ALERT_DELAY
-    entrances = Entrance.objects.filter(online_until__lte=cutoff, outage=None)
+    entrances = Entrance.objects.filter(
+        online_until__lte=cutoff, outage=None, gateway__isnull=False
+    )
     claimed_entrances = [
         entrance
         for entrance in entrances.select_related("property").order_by("created_at", "id")

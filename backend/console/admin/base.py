@@ -90,7 +90,7 @@ class ListAdmin(ModelAdmin[ModelT]):
 
     def get_urls(self) -> list[URLPattern]:
         prefix = f"{self.opts.app_label}_{self.opts.model_name}"
-        protect = self.admin_site.admin_view
+        wrap_admin_view = self.admin_site.admin_view
 
         def get_suffix(name: str) -> str:
             return "" if name in ("changelist", "change") else f"{name.replace('_', '-')}/"
@@ -98,12 +98,14 @@ class ListAdmin(ModelAdmin[ModelT]):
         object_route = f"^(?P<object_id>{UUIDConverter.regex})/"
         return [
             *(
-                path(get_suffix(name), protect(view), name=f"{prefix}_{name}")
+                path(get_suffix(name), wrap_admin_view(view), name=f"{prefix}_{name}")
                 for name, view in self.get_list_views().items()
             ),
             *(
                 re_path(
-                    f"{object_route}{get_suffix(name)}$", protect(view), name=f"{prefix}_{name}"
+                    f"{object_route}{get_suffix(name)}$",
+                    wrap_admin_view(view),
+                    name=f"{prefix}_{name}",
                 )
                 for name, view in self.get_object_views().items()
             ),

@@ -2,7 +2,7 @@ from typing import Any
 
 from django.contrib import admin, messages
 from django.db import transaction
-from django.db.models import Prefetch, QuerySet
+from django.db.models import Case, Prefetch, Q, QuerySet, When
 from django.http import HttpRequest, HttpResponse, HttpResponseRedirect
 from django.utils import timezone
 
@@ -59,23 +59,26 @@ class MembershipAdmin(EditableAdmin[Membership]):
     empty_message = "Import a roster, or invite people one at a time."
     list_display = ["render_person", "render_unit", "role", "render_entrances", "render_status"]
     list_filter = [MemberFilter]
-    search_fields = ["user__email", "user__display_name__unaccent", "tenancy__unit__name"]
+    search_fields = ["user__email", "visible_name__unaccent", "tenancy__unit__name"]
     search_help_text = "Search by name, e-mail or unit"
     ordering = ["tenancy__unit__name", "role", "created_at"]
 
     def get_queryset(self, request: HttpRequest) -> QuerySet[Membership]:
         grants = AccessGrant.objects.select_related("entrance").order_by("entrance__created_at")
+        is_active = Q(status=MembershipStatus.ACTIVE)
+        visible_name = Case(When(is_active, then="user__display_name"), default="invited_name")
         return (
             super()
             .get_queryset(request)
             .exclude(status=MembershipStatus.REMOVED)
+            .annotate(visible_name=visible_name)
             .select_related("user", "tenancy__unit")
             .prefetch_related(Prefetch("grants", grants))
         )
 
-    @admin.display(description="Person", ordering="user__display_name")
+    @admin.display(description="Person", ordering="visible_name")
     def render_person(self, membership: Membership) -> str:
-        return render_cell(membership.user.get_short_name(), membership.user.email)
+        return render_cell(membership.get_visible_name(), membership.user.email)
 
     @admin.display(description="Unit", ordering="tenancy__unit__name")
     def render_unit(self, membership: Membership) -> str:
@@ -117,7 +120,7 @@ class MembershipAdmin(EditableAdmin[Membership]):
             ]
         members_with_phone = Membership.objects.active().filter(build_has_phone_expression())
         return {
-            "title": instance.user.get_short_name(),
+            "title": instance.get_visible_name(),
             "page_actions": actions,
             "status": get_member_status(instance),
             "aside_template": "console/asides/member.html",
@@ -192,21 +195,19 @@ class MembershipAdmin(EditableAdmin[Membership]):
     def confirm_bulk_resend(self, request: HttpRequest) -> HttpResponse:
         invitations = list_invitations(get_current_property(request)).filter(invited_by=None)
         membership_ids = [str(id) for id in invitations.values_list("id", flat=True)]
-        count, list_url = (
-            format_count(len(membership_ids), "invitation"),
-            self.get_url("changelist"),
-        )
+        count_label = format_count(len(membership_ids), "invitation")
+        list_url = self.get_url("changelist")
         if request.method == "POST":
             enqueue_on_commit(send_invitations, membership_ids)
-            record_change(request, f"Resent {count}")
-            messages.success(request, f"Sending {count} in the background.")
+            record_change(request, f"Resent {count_label}")
+            messages.success(request, f"Sending {count_label} in the background.")
             return HttpResponseRedirect(list_url)
         message = (
             "Everyone that a manager invited and who hasn't accepted gets the e-mail again, "
             "and 30 more days. Holders resend their own household's invitations."
         )
         confirmation = Confirmation(
-            f"Resend {count}?", message, list_url, "Resend", is_destructive=False
+            f"Resend {count_label}?", message, list_url, "Resend", is_destructive=False
         )
         return render_confirmation(request, confirmation)
 
@@ -232,12 +233,12 @@ class MembershipAdmin(EditableAdmin[Membership]):
         if membership.status == MembershipStatus.INVITED:
             message = f"{email} can no longer join {unit}."
             if membership.role == Role.HOLDER:
-                message += " Its household can't open entrances until it has a new holder."
+                message += " If it has a household, the whole unit is moved out."
             return Confirmation("Cancel the invitation?", message, cancel_url, "Cancel invitation")
         pass_count = filter_live_passes(membership.passes.all()).count()
         pass_label = f"Also revoke their {format_count(pass_count, 'pass', 'passes')}"
         return Confirmation(
-            title=f"Remove {membership.user.get_short_name()} from {unit}?",
+            title=f"Remove {membership.get_visible_name()} from {unit}?",
             message=f"{email} stops getting calls and opening entrances at once. "
             "Their phones are signed out, and we tell them by e-mail.",
             button_label="Remove",

@@ -74,7 +74,7 @@ class UnitAdmin(EditableAdmin[Unit]):
 
     @admin.display(description="People")
     def render_members(self, unit: Unit) -> str:
-        return ", ".join(member.user.get_short_name() for member in list_unit_members(unit))
+        return ", ".join(member.get_visible_name() for member in list_unit_members(unit))
 
     @admin.display(description="Calls")
     def render_status(self, unit: Any) -> str:

@@ -1,4 +1,4 @@
-from datetime import date
+from datetime import date, datetime, timedelta
 from typing import Any
 
 from django import forms
@@ -8,6 +8,9 @@ from console.entry_log.queries import EntryFilter
 from history.models import HistoryResult, HistoryType
 from history.selectors import Cursor
 from properties.models import Property, Unit
+
+# PostgreSQL refuses larger offsets.
+MAX_UTC_OFFSET = timedelta(hours=15)
 
 TYPE_CHOICES = [
     ("", "All types"),
@@ -21,6 +24,11 @@ RESULT_CHOICES = [
     ("", "All results"),
     *(choice for choice in HistoryResult.choices if choice[0] not in TRANSIENT_RESULTS),
 ]
+
+
+def validate_offset(value: datetime) -> None:
+    if abs(value.utcoffset() or timedelta()) > MAX_UTC_OFFSET:
+        raise forms.ValidationError("That link to older entries is not valid.")
 
 
 def build_day_field(label: str) -> forms.DateField:
@@ -38,7 +46,9 @@ class EntryFilterForm(forms.Form):
     unit = forms.CharField(required=False, widget=forms.TextInput({"placeholder": "All units"}))
     first_day = build_day_field("From")
     last_day = build_day_field("To")
-    before_time = forms.DateTimeField(required=False, widget=forms.HiddenInput)
+    before_time = forms.DateTimeField(
+        required=False, widget=forms.HiddenInput, validators=[validate_offset]
+    )
     before_id = forms.UUIDField(required=False, widget=forms.HiddenInput)
 
     def __init__(self, property: Property, *args: Any, **kwargs: Any) -> None:

@@ -1,12 +1,13 @@
 from urllib.parse import urlencode
 from uuid import UUID
 
-from django.http import Http404, HttpRequest, HttpResponse, StreamingHttpResponse
+from django.http import HttpRequest, HttpResponse, StreamingHttpResponse
 from django.http.response import HttpResponseBase
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
 from calls.models import Call
+from calls.snapshots import build_snapshot_response
 from console.changes import record_change
 from console.entry_log.export import stream_csv
 from console.entry_log.forms import EntryFilterForm
@@ -58,9 +59,5 @@ def export_entry_log(request: HttpRequest) -> HttpResponseBase:
 
 
 def show_snapshot(request: HttpRequest, object_id: UUID) -> HttpResponse:
-    calls = Call.objects.filter(property__in=list_managed_properties(request)).exclude(snapshot="")
-    try:
-        with get_object_or_404(calls, id=object_id).snapshot.open() as file:
-            return HttpResponse(file.read(), content_type="image/jpeg")
-    except FileNotFoundError as error:
-        raise Http404 from error
+    calls = Call.objects.filter(property__in=list_managed_properties(request))
+    return build_snapshot_response(get_object_or_404(calls, id=object_id))

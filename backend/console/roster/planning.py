@@ -44,7 +44,7 @@ class RosterEntry:
     name: str = ""
     role: str = ""
     entrances: list[Entrance] | None = None
-    stray_text: None = None
+    unmapped_cell: None = None
     action: Action = Action.NONE
     unit: Unit | None = None
     membership: Membership | None = None

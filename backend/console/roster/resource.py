@@ -43,7 +43,7 @@ class RosterResource(resources.Resource):
     name = fields.Field("name", "name", widgets.TextWidget("name", 60))
     role = fields.Field("role", "role", widgets.RoleWidget())
     entrances = fields.Field("entrances", "entrances")
-    stray_text = fields.Field("stray_text", "stray_text", widgets.StrayTextWidget())
+    unmapped_cell = fields.Field("unmapped_cell", "unmapped_cell", widgets.UnmappedCellWidget())
 
     class Meta:
         import_id_fields = ["row_number"]

@@ -29,7 +29,7 @@ COLUMNS_BY_HEADER_KEY = {
     key: column for column, keys in HEADER_KEYS_BY_COLUMN.items() for key in keys.split()
 }
 # The order of the values in a row of a RosterTable.
-ROW_FIELDS = ["row_number", "unit", "email", "name", "role", "entrances", "stray_text"]
+ROW_FIELDS = ["row_number", "unit", "email", "name", "role", "entrances", "unmapped_cell"]
 
 
 @dataclass(frozen=True)
@@ -76,7 +76,7 @@ def build_row(
     name_parts = [values.get("first_name"), values.get("name"), values.get("last_name")]
     if all(name_parts):
         name_parts = [values["name"]]
-    stray_cells = [cell for cell, text in zip_longest(cells, header) if cell and not text]
+    unmapped_cells = [cell for cell, text in zip_longest(cells, header) if cell and not text]
     return [
         str(row_number),
         values.get("unit", ""),
@@ -84,7 +84,7 @@ def build_row(
         " ".join(filter(None, name_parts)),
         values.get("role", ""),
         values.get("entrances", ""),
-        stray_cells[0] if stray_cells else "",
+        unmapped_cells[0] if unmapped_cells else "",
     ]
 
 

@@ -76,6 +76,15 @@ def describe_changes(report: ImportReport) -> str:
     return ", ".join(format_count(count, noun) for noun, count in counts_by_noun.items() if count)
 
 
+def list_planned_changes(report: ImportReport) -> list[str]:
+    return [f"{entry.action} {entry.role} {entry.is_former_member}" for entry in report.entries]
+
+
+def refuse_stale_preview(request: HttpRequest) -> HttpResponse:
+    messages.error(request, "That preview is out of date. Choose the file again.")
+    return redirect("admin:roster")
+
+
 def preview_roster(request: HttpRequest) -> HttpResponse:
     property = get_current_property(request)
     form = UploadForm(request.POST, request.FILES) if request.method == "POST" else UploadForm()
@@ -107,22 +116,26 @@ def preview_roster(request: HttpRequest) -> HttpResponse:
             entry.action == Action.INVITE and not entry.entrances for entry in entries
         ),
         ignored_headers=table.ignored_headers,
-        signed_rows=get_signer(request).sign_object(table.rows, compress=True),
+        signed_rows=get_signer(request).sign_object(
+            [table.rows, list_planned_changes(report)], compress=True
+        ),
     )
 
 
 @transaction.atomic
 def confirm_roster(request: HttpRequest) -> HttpResponse:
     try:
-        rows = get_signer(request).unsign_object(
+        rows, previewed_changes = get_signer(request).unsign_object(
             request.POST.get("roster", ""), max_age=PREVIEW_LIFETIME_SECONDS
         )
     except signing.BadSignature:
-        messages.error(request, "That preview is out of date. Choose the file again.")
-        return redirect("admin:roster")
+        return refuse_stale_preview(request)
     report = import_roster(get_current_property(request), rows, is_preview=False)
     if report.errors:
         return render_errors(request, report)
+    if report.has_changes() and list_planned_changes(report) != previewed_changes:
+        transaction.set_rollback(True)
+        return refuse_stale_preview(request)
     if report.has_changes():
         changes = describe_changes(report)
         record_change(request, "Imported a roster", detail=changes)

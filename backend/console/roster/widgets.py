@@ -106,7 +106,7 @@ class EntrancesWidget(Widget):
         return [entrance for entrance in self.entrances if entrance in entrances]
 
 
-class StrayTextWidget(Widget):
+class UnmappedCellWidget(Widget):
     def clean(self, value: str, row: Any = None, **kwargs: Any) -> None:
         if value:
             raise ValueError(

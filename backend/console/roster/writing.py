@@ -21,7 +21,9 @@ def get_unit_id(entry: RosterEntry) -> UUID:
 
 def create_users(property: Property, entries: list[RosterEntry]) -> dict[str, UUID]:
     """Returns the user ID of each address. An existing account stays as it is."""
-    names_by_email = {entry.email: entry.name for entry in sorted(entries, key=lambda e: e.name)}
+    names_by_email = {
+        entry.email: entry.name for entry in sorted(entries, key=lambda entry: entry.name)
+    }
     users = [
         User(
             email=email,
@@ -53,6 +55,7 @@ def create_invitations(property: Property, entries: list[RosterEntry]) -> None:
             user_id=user_ids[entry.email],
             tenancy_id=tenancy_ids[get_unit_id(entry)],
             role=entry.role,
+            invited_name=entry.name,
             invite_expires_at=expires_at,
         )
         memberships.append(entry.membership)

@@ -43,8 +43,8 @@ def test_entrance_that_never_connected_sends_nothing(mailoutbox):
     assert mailoutbox == []
 
 
-def test_simultaneous_outages_share_a_mail(building, mailoutbox):
-    factories.create_entrance(building, "Gate")
+def test_simultaneous_outages_share_a_mail(building, gateway, mailoutbox):
+    factories.create_entrance(building, "Gate", gateway=gateway.credential)
 
     run_alerts(offline_seconds=300)
 
@@ -66,3 +66,11 @@ def test_alert_is_in_the_manager_language(mailoutbox, locale, prefix):
     run_alerts(offline_seconds=300)
 
     assert mailoutbox[0].subject.startswith(prefix)
+
+
+def test_entrance_without_gateway_sends_nothing(mailoutbox):
+    Entrance.objects.update(gateway=None)
+
+    run_alerts(offline_seconds=300)
+
+    assert mailoutbox == []

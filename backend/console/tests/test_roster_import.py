@@ -4,6 +4,7 @@ import pytest
 from openpyxl import load_workbook
 
 from accounts.models import User
+from console.navigation import get_url
 from console.tests.helpers import confirm_roster, import_roster, preview_roster, read_text
 from entrances.models import AccessGrant
 from households.removal import move_out
@@ -180,3 +181,22 @@ def test_filled_workbook_template_imports(manager):
     import_roster(manager, output.getvalue())
 
     assert list_memberships() == {("007", "a@example.com", "holder")}
+
+
+def test_preview_from_before_a_move_out_is_refused(manager, holder):
+    preview = preview_roster(manager, f"{HEADER}4B,{holder.user.email},,,\n")
+    move_out(holder.membership.tenancy)
+
+    confirm_roster(manager, preview)
+
+    assert not Membership.objects.not_removed().exists()
+
+
+def test_invitation_shows_typed_name_and_not_that_of_existing_account(manager):
+    factories.create_user("ana@example.com", display_name="Private Name")
+    import_roster(manager, f"{HEADER}1,ana@example.com,Ana R.,,\n")
+
+    page = read_text(manager.get(get_url("properties_membership_changelist")))
+
+    assert "Ana R." in page
+    assert "Private Name" not in page

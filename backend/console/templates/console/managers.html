@@ -7,7 +7,7 @@
     {% for manager in managers %}
       <li>
         {% icon "shield_person" "tile" %}
-        <span class="row-text"><strong>{{ manager.get_short_name }}</strong><small>{{ manager.email }}</small></span>
+        <span class="row-text"><strong>{{ manager.email }}</strong></span>
         {% if manager == request.user %}<span class="pill tone-accent">You</span>{% else %}<a class="button danger" href="{% url 'admin:manager_remove' manager.id %}?property={{ current_property.id }}" aria-label="Remove {{ manager.email }}">Remove</a>{% endif %}
       </li>
     {% endfor %}

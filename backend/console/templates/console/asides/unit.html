@@ -3,7 +3,7 @@
   <ul class="rows">
     {% for member, member_status in members %}
       <li>
-        <a class="row-text" href="{% url 'admin:properties_membership_change' member.id %}"><strong>{{ member.user.get_short_name }}</strong><small>{{ member.get_role_display }} · {{ member.user.email }}</small></a>
+        <a class="row-text" href="{% url 'admin:properties_membership_change' member.id %}"><strong>{{ member.get_visible_name }}</strong><small>{{ member.get_role_display }} · {{ member.user.email }}</small></a>
         {{ member_status.render_pill }}
       </li>
     {% empty %}
