@@ -1,6 +1,8 @@
+from contextlib import closing
 from typing import Any
 
 from django.conf import settings
+from django.http import HttpRequest, HttpResponse
 from whitenoise.middleware import WhiteNoiseMiddleware
 
 
@@ -11,3 +13,13 @@ class StaticFilesMiddleware(WhiteNoiseMiddleware):
         super().__init__(get_response)
         if settings.PANEL_DIST_DIR.is_dir():
             self.add_files(settings.PANEL_DIST_DIR, prefix="panel/")
+
+    @staticmethod
+    def serve(static_file: Any, request: HttpRequest) -> HttpResponse:
+        """Under ASGI, Django buffers WhiteNoise's synchronous stream anyway, with a warning."""
+        response = static_file.get_response(request.method, request.META)
+        content = b""
+        if response.file:
+            with closing(response.file):
+                content = response.file.read()
+        return HttpResponse(content, status=response.status, headers=response.headers)

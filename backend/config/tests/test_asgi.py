@@ -61,3 +61,13 @@ async def test_request_releases_its_database_connection(asgi_client, monkeypatch
     await asgi_client.get("/me")
 
     assert [wrapper.connection for wrapper in thread_connections] == [None]
+
+
+@pytest.mark.filterwarnings("error:StreamingHttpResponse")
+@pytest.mark.parametrize(("headers", "size"), [({}, None), ({"Range": "bytes=0-9"}, 10)])
+async def test_static_file_is_served_without_warning(asgi_client, settings, headers, size):
+    content = (settings.BASE_DIR / "passes/static/passes/logo.png").read_bytes()
+
+    response = await asgi_client.get("http://testserver/static/passes/logo.png", headers=headers)
+
+    assert (response.headers["content-type"], response.content) == ("image/png", content[:size])
