@@ -40,7 +40,8 @@ export function createWebRtcPeer({ room, onCandidate, onStateChange }: PeerOptio
     const { width = 0, height = 0 } = track.getSettings();
     if (width * height > INITIAL_PIXEL_COUNT) {
       resolutionTimer = setTimeout(() => setVideoScale(sender, 1), FULL_RESOLUTION_DELAY_MS);
-      await setVideoScale(sender, Math.ceil(Math.sqrt((width * height) / INITIAL_PIXEL_COUNT)));
+      // Not awaited: the sender applies both calls in order, and a render could come between them.
+      void setVideoScale(sender, Math.ceil(Math.sqrt((width * height) / INITIAL_PIXEL_COUNT)));
     }
     await sender.replaceTrack(track);
   }
