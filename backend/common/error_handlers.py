@@ -5,10 +5,10 @@ from typing import Any
 
 from django.db import InterfaceError, OperationalError
 from django.http import Http404, HttpRequest, HttpResponse
-from django.views import defaults
 from redis import RedisError
 from rest_framework import exceptions
 
+from common.error_pages import render_error_page
 from common.errors import ApiError, ErrorCode
 from common.parsers import render_json
 
@@ -63,17 +63,17 @@ def is_api_request(request: HttpRequest) -> bool:
 
 def handle_bad_request(request: HttpRequest, exception: Exception) -> HttpResponse:
     if not is_api_request(request):
-        return defaults.bad_request(request, exception)
+        return render_error_page(request, 400)
     return build_error_response(ApiError(400, ErrorCode.MALFORMED_REQUEST, "Malformed request."))
 
 
 def handle_not_found(request: HttpRequest, exception: Exception) -> HttpResponse:
     if not is_api_request(request):
-        return defaults.page_not_found(request, exception)
+        return render_error_page(request, 404)
     return build_error_response(convert_exception(Http404()))
 
 
 def handle_server_error(request: HttpRequest) -> HttpResponse:
     if not is_api_request(request):
-        return defaults.server_error(request)
+        return render_error_page(request, 500)
     return build_error_response(ApiError(500, ErrorCode.INTERNAL_ERROR, "Unhandled exception."))

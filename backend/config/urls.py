@@ -24,5 +24,6 @@ urlpatterns = [
 ]
 
 handler400 = "common.error_handlers.handle_bad_request"
+handler403 = "common.error_pages.handle_forbidden"
 handler404 = "common.error_handlers.handle_not_found"
 handler500 = "common.error_handlers.handle_server_error"

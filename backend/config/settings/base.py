@@ -67,6 +67,7 @@ MIDDLEWARE = [
 ]
 
 ROOT_URLCONF = "config.urls"
+CSRF_FAILURE_VIEW = "common.error_pages.handle_csrf_failure"
 
 TEMPLATES = [
     {

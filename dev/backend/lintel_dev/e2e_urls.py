@@ -49,5 +49,6 @@ urlpatterns = [
 ]
 
 handler400 = product_urls.handler400
+handler403 = product_urls.handler403
 handler404 = product_urls.handler404
 handler500 = product_urls.handler500

@@ -1,5 +1,3 @@
-{% load static %}
-@font-face { font-family: Inter; font-weight: 100 900; font-display: swap; src: url("{% static 'passes/inter.woff2' %}"); }
 a:focus-visible { outline: 2px solid var(--accentText); outline-offset: 2px; }
 .pass { display: grid; grid-template-columns: minmax(0, 1fr); gap: 16px; padding: 20px; border: 1.5px solid transparent; border-radius: {{ tokens.radius.hero }}px; background: radial-gradient(80% 220px at 100% 0, color-mix(in srgb, var(--accent) 14%, transparent), transparent) padding-box, linear-gradient(var(--surface), var(--surface)) padding-box, var(--gradient) border-box; }
 .pass.ended { border-color: var(--border); background: var(--surface); }
