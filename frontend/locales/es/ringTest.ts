@@ -45,8 +45,7 @@ export default {
     },
     push_not_configured: {
       title: 'Tu propiedad no ha activado los avisos',
-      message:
-        'Las llamadas solo suenan con Lintel abierto. Pide a la administración que los active.',
+      message: 'Las llamadas solo suenan con Lintel abierto. Pide al administrador que los active.',
       action: 'Probar de nuevo',
     },
     not_delivered: {
@@ -70,7 +69,7 @@ export default {
   },
   noProperty: {
     title: 'Aún no tienes una propiedad vinculada',
-    message: 'Pide una invitación a la administración y luego prueba tu teléfono.',
+    message: 'Pide una invitación al administrador y luego prueba tu teléfono.',
   },
   offline: 'Sin conexión: conéctate para probar tu teléfono',
 } satisfies typeof en;

@@ -116,7 +116,7 @@ export default {
     },
     passes: {
       title: 'Vos pass sont révoqués',
-      detail: 'Les pass et les codes que vous avez créés ne fonctionnent plus.',
+      detail: 'Les pass et les codes PIN que vous avez créés ne fonctionnent plus.',
     },
     data: {
       title: 'Vos données sont effacées',

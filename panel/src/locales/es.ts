@@ -4,7 +4,7 @@ export default {
   actions: {
     back: 'Atrás',
     done: 'Listo',
-    retry: 'Intentar de nuevo',
+    retry: 'Reintentar',
   },
   language: 'Idioma',
   unit: 'Unidad {{name}}',
@@ -23,7 +23,7 @@ export default {
     title: 'Configura este panel',
     message: 'Escribe el código de vinculación de la consola de Lintel.',
     revoked:
-      'Este panel está fuera de servicio. La administración puede volver a conectarlo con un código nuevo.',
+      'Este panel está fuera de servicio. El administrador puede volver a conectarlo con un código nuevo.',
     code: 'Código de vinculación',
     submit: 'Vincular panel',
     invalid: 'Ese código no es correcto o ha caducado. Revísalo o crea uno nuevo.',
@@ -50,7 +50,7 @@ export default {
     noMatch: 'Sin resultados para «{{search}}»',
     noMatchHint: 'No todos muestran su nombre. Prueba con el número de unidad.',
     empty: 'Aún no hay unidades',
-    emptyHint: 'Ponte en contacto con la administración.',
+    emptyHint: 'Ponte en contacto con el administrador.',
     more: 'Escribe una unidad o un nombre para ver más.',
     unitRequired: '¿Para qué unidad es tu PIN?',
   },

@@ -36,7 +36,7 @@ export default {
     welcome: 'Bienvenue à',
     call: 'Appeler un résident',
     callHint: 'Cherchez par logement ou par nom',
-    pin: 'Saisir un code',
+    pin: 'Saisir un code PIN',
     scan: 'Scanner un pass',
     frontDesk: 'Accueil',
     cameraNotice:
@@ -53,7 +53,7 @@ export default {
     empty: 'Aucun logement pour le moment',
     emptyHint: 'Veuillez contacter le gestionnaire.',
     more: 'Saisissez un logement ou un nom pour en voir plus.',
-    unitRequired: 'Pour quel logement est votre code ?',
+    unitRequired: 'Pour quel logement est votre code PIN ?',
   },
   call: {
     calling: 'Appel en cours…',
@@ -109,7 +109,7 @@ export default {
     message: 'Entrez, je vous en prie.',
   },
   keypad: {
-    title: 'Saisissez votre code',
+    title: 'Saisissez votre code PIN',
     hint: 'Les 6 chiffres envoyés par votre hôte',
     progress: 'Chiffres saisis : {{digitCount}} sur 6',
   },
@@ -145,7 +145,7 @@ export default {
       message: 'Veuillez contacter votre hôte.',
     },
     pass_used_up: {
-      title: 'Ce pass a déjà été utilisé',
+      title: 'Ce pass est épuisé',
       message: 'Votre hôte peut vous en envoyer un autre.',
     },
     pass_wrong_entrance: {
@@ -157,11 +157,11 @@ export default {
       message: 'Présentez le code QR envoyé par votre hôte.',
     },
     pin_unknown: {
-      title: 'Ce code n’a pas fonctionné',
+      title: 'Ce code PIN n’a pas fonctionné',
       message: 'Vérifiez les chiffres et réessayez.',
     },
     pin_entry_paused: {
-      title: 'La saisie des codes est suspendue',
+      title: 'La saisie des codes PIN est suspendue',
       message: 'Vous pouvez toujours appeler votre hôte.',
     },
     entrance_offline: {
