@@ -30,7 +30,12 @@ const ROBIN = { createdBy: 'user-robin', createdByName: 'Robin' };
 function buildPasses(): Schemas['Pass'][] {
   const weekly = { days: [1, 3, 5], startTime: '09:00', endTime: '11:00' };
   return [
-    buildPass('pass-parents', { label: 'Mom and Dad', uses: 1 }),
+    buildPass('pass-parents', {
+      label: 'Mom and Dad',
+      uses: 1,
+      qrImageUrl: 'https://lintel.test/p/pass-parents/qr.png',
+      appleWalletUrl: 'https://lintel.test/p/pass-parents/pass.pkpass',
+    }),
     buildPass('pass-walker', { ...ROBIN, label: 'Dog walker', kind: 'pin', weekly }),
     buildPass('pass-party', {
       ...ROBIN,

@@ -8,8 +8,9 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useBottomInset } from '../../hooks/useScreenInsets';
 import { acceptCall, hangUpCall } from '../../services/call/callActions';
 import type { LiveCall } from '../../services/call/callTypes';
-import { SCREEN_GUTTER, space } from '../../theme';
+import { radius, SCREEN_GUTTER, space } from '../../theme';
 import { Button, Text } from '../ui';
+import { DOUBLE_TAP_DELAY_MS, TapGuard } from '../ui/TapGuard';
 import { CallButton } from './CallButton';
 import type { Snapshot } from './useSnapshot';
 import { CallSymbol, SnapshotCard } from './VisitorPicture';
@@ -73,7 +74,8 @@ export function IncomingScreen({
           style={styles.reply}
         />
       )}
-      <View style={styles.actions}>
+      {/* A waiting call's Accept appears where End was. */}
+      <TapGuard delayMs={DOUBLE_TAP_DELAY_MS} style={styles.actions}>
         <CallButton
           label={t('incoming.decline')}
           icon="call"
@@ -88,7 +90,7 @@ export function IncomingScreen({
           size="large"
           onPress={() => acceptCall(call.callId)}
         />
-      </View>
+      </TapGuard>
     </View>
   );
 }
@@ -98,6 +100,6 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: space.md, paddingHorizontal: SCREEN_GUTTER, paddingTop: space.xxxl },
   heading: { gap: space.xs, paddingBottom: space.sm },
   picture: { flexGrow: 1, justifyContent: 'center' },
-  reply: { alignSelf: 'center', marginHorizontal: SCREEN_GUTTER, borderRadius: 999 },
+  reply: { alignSelf: 'center', maxWidth: '90%', borderRadius: radius.hero },
   actions: { flexDirection: 'row', paddingHorizontal: space.lg, paddingTop: space.sm },
 });

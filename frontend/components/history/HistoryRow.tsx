@@ -71,5 +71,11 @@ export const HistoryRow = memo(function HistoryRow({
 const styles = StyleSheet.create({
   thumbnail: { position: 'absolute', inset: 0, borderRadius: radius.button },
   outcome: { alignItems: 'flex-end', gap: 2 },
-  stackedOutcome: { flexShrink: 1, alignItems: 'flex-start', gap: space.xs },
+  stackedOutcome: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: space.sm,
+  },
 });

@@ -4,9 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { useArrival } from '../../hooks/useArrival';
 import { useCurrentMembership } from '../../hooks/useCurrentMembership';
+import { useHasRoomForIcon } from '../../hooks/useIsLargeText';
 import { LARGE_CONTROL_HEIGHT, radius, space, useTheme } from '../../theme';
 import { ENTRANCE_ICONS } from '../entrances/entranceIcons';
 import { Card, GradientCard, IconTile, StatusPill, Text } from '../ui';
+import { REACTION_DELAY_MS, TapGuard } from '../ui/TapGuard';
 import { OpenButton } from './OpenButton';
 
 const DISTANCE_STEP_METERS = 10;
@@ -19,6 +21,7 @@ function roundDistance(meters: number): number {
 export function ArrivalCard(): ReactElement {
   const { t } = useTranslation('home');
   const { colors } = useTheme();
+  const hasRoomForIcon = useHasRoomForIcon();
   const arrival = useArrival();
   const currentPropertyId = useCurrentMembership()?.propertyId;
 
@@ -32,7 +35,9 @@ export function ArrivalCard(): ReactElement {
               {t('arrival.awayTitle')}
             </Text>
           </View>
-          <IconTile icon="location-outline" tone="neutral" size={LARGE_CONTROL_HEIGHT} />
+          {hasRoomForIcon && (
+            <IconTile icon="location-outline" tone="neutral" size={LARGE_CONTROL_HEIGHT} />
+          )}
         </View>
         <View style={[styles.hint, { borderColor: colors.border }]}>
           <Text
@@ -68,9 +73,14 @@ export function ArrivalCard(): ReactElement {
             {entrance.name}
           </Text>
         </View>
-        <IconTile icon={ENTRANCE_ICONS[entrance.type]} size={LARGE_CONTROL_HEIGHT} />
+        {hasRoomForIcon && (
+          <IconTile icon={ENTRANCE_ICONS[entrance.type]} size={LARGE_CONTROL_HEIGHT} />
+        )}
       </View>
-      <OpenButton entrance={entrance} membership={membership} isProminent />
+      {/* The key cancels a press that began on the previous entrance. */}
+      <TapGuard key={entrance.id} delayMs={REACTION_DELAY_MS}>
+        <OpenButton entrance={entrance} membership={membership} isProminent />
+      </TapGuard>
     </GradientCard>
   );
 }

@@ -12,6 +12,7 @@ import { DndRow } from './DndRow';
 import { EntranceRow } from './EntranceRow';
 import { HomeHeader } from './HomeHeader';
 import { InvitationsRow } from './InvitationsRow';
+import { RecentActivity } from './RecentActivity';
 import { RingPermissionBanner } from './RingPermissionBanner';
 
 export function HomeScreen(): ReactElement | null {
@@ -52,6 +53,12 @@ function PropertyHome({ membership }: { membership: Schemas['Membership'] }): Re
       </QueryState>
       <DndRow dnd={membership.dnd} timeZone={membership.property.timezone} />
       <InvitationsRow />
+      {entrancesQuery.data && (
+        <RecentActivity
+          propertyId={membership.property.id}
+          timeZone={membership.property.timezone}
+        />
+      )}
     </Screen>
   );
 }

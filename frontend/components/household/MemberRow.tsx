@@ -45,6 +45,7 @@ export function MemberRow({ member, onPress }: MemberRowProps): ReactElement {
       <Row
         {...content}
         accessibilityLabel={`${t('options', { name: content.title })}, ${content.detail}`}
+        isTrailingCompact
         trailing={<Icon name="ellipsis-horizontal" color={colors.textSecondary} />}
         onPress={onPress}
       />

@@ -82,6 +82,7 @@ function PhoneList({ sessions }: { sessions: Session[] }): ReactElement {
                 time: formatTime(session.lastSeenAt),
               })}
               leading={<IconTile icon={PLATFORM_ICONS[session.platform]} tone="neutral" />}
+              isTrailingCompact
               trailing={
                 <IconButton
                   icon="log-out-outline"

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { useHasRoomForIcon } from '../../hooks/useIsLargeText';
 import {
   LARGE_CONTROL_HEIGHT,
   radius,
@@ -65,6 +66,7 @@ export function Button({
   testID,
 }: ButtonProps): ReactElement {
   const { foreground, background } = getButtonColors(useTheme(), variant, tone, isDisabled);
+  const hasRoomForIcon = useHasRoomForIcon();
   return (
     <PressableScale
       aria-label={accessibilityLabel}
@@ -75,7 +77,9 @@ export function Button({
       testID={testID}
     >
       <View style={[styles.content, isLoading && styles.transparent]}>
-        {icon && <Icon name={icon} size={size === 'large' ? 20 : 18} color={foreground} />}
+        {icon && hasRoomForIcon && (
+          <Icon name={icon} size={size === 'large' ? 20 : 18} color={foreground} />
+        )}
         <Text
           variant="bodyStrong"
           align="center"
@@ -92,7 +96,12 @@ export function Button({
 }
 
 const styles = StyleSheet.create({
-  button: { justifyContent: 'center', paddingHorizontal: space.lg, paddingVertical: space.sm },
+  button: {
+    justifyContent: 'center',
+    maxWidth: '100%',
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+  },
   regular: { minHeight: TOUCH_TARGET, borderRadius: radius.button },
   large: { minHeight: LARGE_CONTROL_HEIGHT, borderRadius: radius.buttonLarge },
   content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },

@@ -20,6 +20,6 @@ export function FieldError({ message }: { message: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  error: { flexDirection: 'row', gap: 6 },
+  error: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   message: { flex: 1 },
 });

@@ -7,10 +7,12 @@ import { space, TOUCH_TARGET } from '../../theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
+// The header does not scroll, so a wrapped title would take its room from the content.
+const MAX_TITLE_FONT_SCALE = 1.4;
+
 interface NavigationHeaderProps {
   title?: string;
   leading?: 'back' | 'close';
-  onLeadingPress?: () => void;
   action?: ReactNode;
 }
 
@@ -23,7 +25,6 @@ function navigateBack(): void {
 export function NavigationHeader({
   title,
   leading = 'back',
-  onLeadingPress = navigateBack,
   action,
 }: NavigationHeaderProps): ReactElement {
   const { t } = useTranslation('common');
@@ -33,10 +34,16 @@ export function NavigationHeader({
         variant="plain"
         icon={leading === 'back' ? 'chevron-back' : 'close'}
         accessibilityLabel={t(`actions.${leading}`)}
-        onPress={onLeadingPress}
+        onPress={navigateBack}
       />
       {title && (
-        <Text role="heading" variant="bodyStrong" align="center" style={styles.title}>
+        <Text
+          role="heading"
+          variant="bodyStrong"
+          align="center"
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          style={styles.title}
+        >
           {title}
         </Text>
       )}

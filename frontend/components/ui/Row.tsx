@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useHasRoomForIcon, useIsLargeText } from '../../hooks/useIsLargeText';
 import { LARGE_CONTROL_HEIGHT, space, useTheme } from '../../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -13,6 +13,8 @@ export interface RowProps {
   value?: string;
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** Keeps a switch or an icon at the end of the row at every text size. */
+  isTrailingCompact?: boolean;
   onPress?: () => void;
   hasChevron?: boolean;
   tone?: 'danger';
@@ -29,6 +31,7 @@ export function Row({
   value,
   leading,
   trailing,
+  isTrailingCompact = false,
   onPress,
   hasChevron = false,
   tone,
@@ -38,7 +41,8 @@ export function Row({
   testID,
 }: RowProps): ReactElement {
   const { colors } = useTheme();
-  const isStacked = useIsLargeText();
+  const isStacked = useIsLargeText() && !isTrailingCompact;
+  const hasRoomForIcon = useHasRoomForIcon();
 
   const accessory = (value || trailing) && (
     <View style={[styles.accessory, isStacked ? styles.stackedAccessory : !!value && styles.value]}>
@@ -58,7 +62,7 @@ export function Row({
 
   const content = (
     <>
-      {leading}
+      {hasRoomForIcon && leading}
       <View style={styles.text}>
         <Text
           variant={leading || detail ? 'bodyStrong' : 'body'}

@@ -78,7 +78,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.button,
     borderWidth: 1,
     borderColor: 'transparent',
-    paddingHorizontal: space.xs,
+    padding: space.xs,
   },
   label: { flexShrink: 1 },
 });

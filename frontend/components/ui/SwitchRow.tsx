@@ -13,6 +13,7 @@ export function SwitchRow({ title, detail, leading, ...props }: SwitchRowProps):
       detail={detail}
       leading={leading}
       isDisabled={props.isDisabled}
+      isTrailingCompact
       trailing={<Switch accessibilityLabel={title} {...props} />}
     />
   );

@@ -1,5 +1,6 @@
 export default {
   entrances: 'Entrances',
+  recent: 'Recent',
   open: 'Open',
   opened: 'Opened',
   offline: 'Offline',

@@ -2,6 +2,7 @@ import type en from '../en/home';
 
 export default {
   entrances: 'Entradas',
+  recent: 'Actividad reciente',
   open: 'Abrir',
   opened: 'Abierto',
   offline: 'Sin señal',

@@ -2,6 +2,7 @@ import type en from '../en/home';
 
 export default {
   entrances: 'Entrées',
+  recent: 'Activité récente',
   open: 'Ouvrir',
   opened: 'Ouvert',
   offline: 'Hors ligne',
