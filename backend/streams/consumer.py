@@ -1,6 +1,7 @@
 """The server-sent event stream. A consumer holds no thread and no database connection."""
 
-from contextlib import suppress
+from collections.abc import Iterator
+from contextlib import contextmanager, suppress
 from typing import Any
 
 from channels.consumer import AsyncConsumer, get_handler_name
@@ -27,6 +28,20 @@ RESPONSE_HEADERS = [
 ]
 
 
+@contextmanager
+def convert_reconnect_errors() -> Iterator[None]:
+    """After a Redis restart, a subscribe and the layer's reader can reconnect one socket at once.
+
+    asyncio rejects the second reader with a RuntimeError, and the layer then connects again.
+    """
+    try:
+        yield
+    except RuntimeError as error:
+        if "another coroutine is already waiting" not in str(error):
+            raise
+        raise RedisError(str(error)) from error
+
+
 class EventStreamConsumer(AsyncConsumer):
     subscriber: Subscriber
     initial_group_names: set[str] | None
@@ -41,7 +56,8 @@ class EventStreamConsumer(AsyncConsumer):
         try:
             # Before the base class creates a channel, which the layer leaks while Redis is down.
             self.subscriber, self.initial_group_names = await admit_subscriber(authorization)
-            await super().__call__(scope, receive, send)
+            with convert_reconnect_errors():
+                await super().__call__(scope, receive, send)
         except Exception as exception:
             error = convert_exception(exception)
             await (self.close_stream() if self.has_started else send_error(send, error))
@@ -89,7 +105,7 @@ class EventStreamConsumer(AsyncConsumer):
     async def leave_groups(self, group_names: set[str]) -> None:
         for group_name in group_names:
             # The layer forgets the membership first, so a failed UNSUBSCRIBE delivers nothing.
-            with suppress(RedisError):
+            with suppress(RedisError), convert_reconnect_errors():
                 await self.channel_layer.group_discard(group_name, self.channel_name)
 
     def has_groups(self, group_names: set[str] | None) -> bool:

@@ -7,6 +7,9 @@ CELERY_TASK_ACKS_LATE = True
 CELERY_TASK_REJECT_ON_WORKER_LOST = True
 CELERY_WORKER_HIJACK_ROOT_LOGGER = False
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
+# When the control subscription is first to lose Redis, kombu closes its channel twice, and a worker
+# with unacknowledged tasks exits.
+CELERY_WORKER_ENABLE_REMOTE_CONTROL = False
 # A request that enqueues a task must fail quickly while Redis is down.
 CELERY_TASK_PUBLISH_RETRY_POLICY = {"max_retries": 1, "interval_start": 0}
 CELERY_BROKER_TRANSPORT_OPTIONS = {"socket_connect_timeout": 2, "socket_timeout": 15}

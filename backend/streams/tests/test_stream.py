@@ -196,3 +196,14 @@ async def test_attempt_without_redis_leaves_no_channel(open_stream, holder, monk
     stream = await open_stream(holder.token)
 
     assert (stream.status, get_channel_layer().channels) == (503, {})
+
+
+async def test_subscribe_during_layers_reconnect_gets_503(open_stream, holder, monkeypatch):
+    reader = asyncio.StreamReader()
+    layer_read = asyncio.create_task(reader.readline())
+    monkeypatch.setattr("redis.asyncio.client.PubSub.subscribe", lambda *_: reader.readline())
+
+    stream = await open_stream(holder.token)
+
+    layer_read.cancel()
+    assert stream.status == 503
