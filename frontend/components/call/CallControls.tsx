@@ -1,14 +1,12 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { hangUpCall, setMuted, setSpeakerOn } from '../../services/call/callActions';
 import type { CallAudioVideo } from '../../stores/call';
 import { space } from '../../theme';
+import { DOUBLE_TAP_DELAY_MS, TapGuard } from '../ui/TapGuard';
 import { CallButton } from './CallButton';
-
-// End appears where Accept was, so a double tap on Accept would hang up.
-const DOUBLE_TAP_WINDOW_MS = 400;
 
 interface CallControlsProps {
   callId: string;
@@ -20,14 +18,10 @@ export function CallControls({ callId, audioVideo, onReply }: CallControlsProps)
   const { t } = useTranslation('call');
   const { microphone, isMuted, isSpeakerOn } = audioVideo;
   const hasNoMicrophone = microphone === 'denied' || microphone === 'unavailable';
-  const [isInteractive, setIsInteractive] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsInteractive(true), DOUBLE_TAP_WINDOW_MS);
-    return () => clearTimeout(timer);
-  }, []);
 
+  // End appears where Accept was, so a double tap on Accept would hang up.
   return (
-    <View style={[styles.controls, !isInteractive && styles.passive]}>
+    <TapGuard delayMs={DOUBLE_TAP_DELAY_MS} style={styles.controls}>
       <CallButton
         label={t('controls.mute')}
         icon={isMuted || hasNoMicrophone ? 'mic-off' : 'mic'}
@@ -48,11 +42,10 @@ export function CallControls({ callId, audioVideo, onReply }: CallControlsProps)
         variant="decline"
         onPress={() => hangUpCall(callId)}
       />
-    </View>
+    </TapGuard>
   );
 }
 
 const styles = StyleSheet.create({
   controls: { flexDirection: 'row', marginHorizontal: -space.md },
-  passive: { pointerEvents: 'none' },
 });
