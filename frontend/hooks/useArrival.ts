@@ -8,6 +8,7 @@ import { listEntranceAccess } from '../services/entranceAccess';
 import { type Arrival, findArrival } from '../services/location/findArrival';
 import type { Coordinates } from '../services/location/locationProvider';
 import { useUnlockStore } from '../stores/unlocks';
+import { useIsInForeground } from './useIsInForeground';
 
 function isAnyUnlockShown(): boolean {
   return Object.values(useUnlockStore.getState()).some((status) => status !== 'idle');
@@ -18,15 +19,21 @@ export function useArrival(): Arrival | null {
   const { data: entrances } = useEntrances();
   const { data: memberships } = useMemberships();
   const isFocused = useIsFocused();
+  const isInForeground = useIsInForeground();
   const [position, setPosition] = useState<Coordinates>();
 
   useEffect(() => {
-    if (!isFocused) return;
+    if (!isFocused || !isInForeground) return;
     // The card keeps its entrance until the result of an unlock has been shown.
-    return getServices().location.watchPosition((nextPosition) => {
-      if (!isAnyUnlockShown()) setPosition(nextPosition);
-    });
-  }, [isFocused]);
+    const stopWatching = getServices().location.watchPosition((nextPosition) =>
+      setPosition((current) => (current && isAnyUnlockShown() ? current : nextPosition)),
+    );
+    return () => {
+      stopWatching();
+      // The phone can be anywhere by the time the watch restarts.
+      setPosition(undefined);
+    };
+  }, [isFocused, isInForeground]);
 
   return position ? findArrival(listEntranceAccess(entrances, memberships), position) : null;
 }

@@ -1,10 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { Coordinates } from '../../../services/location/locationProvider';
+import { returnToForeground } from '../../../testing/appState';
 import { buildUnlockEvent } from '../../../testing/fixtures';
 import { renderScreen } from '../../../testing/renderScreen';
 import { createStubLocation } from '../../../testing/stubAdapters';
 import { createPendingResponse, type Routes } from '../../../testing/stubServer';
+import { waitForTapGuard } from '../../../testing/tapGuard';
 import { HomeScreen } from '../HomeScreen';
 
 const NEAR_LOBBY = { lat: 40.713481, lng: -74.006013 };
@@ -57,6 +59,7 @@ test('the position is not read without the permission', async () => {
 
 test('the card keeps its entrance while that entrance is opening', async () => {
   const { location } = await renderAt(NEAR_LOBBY, createPendingResponse);
+  await waitForTapGuard();
   fireEvent.press(screen.getByRole('button', LOBBY_BUTTON));
 
   await act(async () => location.emitPosition(NEAR_GATE));
@@ -64,9 +67,29 @@ test('the card keeps its entrance while that entrance is opening', async () => {
   expect(screen.getByRole('button', LOBBY_BUTTON)).toBeBusy();
 });
 
+test('a tap just after the entrance has changed unlocks nothing', async () => {
+  const { location, requests } = await renderAt(NEAR_GATE, buildUnlockEvent());
+  await waitForTapGuard();
+  act(() => location.emitPosition(NEAR_LOBBY));
+
+  fireEvent.press(screen.getByRole('button', LOBBY_BUTTON));
+  await act(async () => undefined);
+
+  expect(requests.filter(({ path }) => path.endsWith('/unlock'))).toEqual([]);
+});
+
+test('a position from before the app was in the background pins nothing', async () => {
+  await renderAt(NEAR_LOBBY);
+
+  await returnToForeground();
+
+  expect(screen.queryByRole('button', LOBBY_BUTTON)).toBeNull();
+});
+
 test('no request carries a coordinate', async () => {
   const { requests } = await renderAt(NEAR_LOBBY, buildUnlockEvent());
 
+  await waitForTapGuard();
   fireEvent.press(screen.getByRole('button', LOBBY_BUTTON));
   await screen.findAllByText('Opened');
 
