@@ -45,5 +45,3 @@ export async function signOut(): Promise<void> {
   dismissToast();
   await endSession();
 }
-
-export { endSession };

@@ -1,6 +1,10 @@
 import { i18n } from '../locales';
 import { queryClient } from '../queries/queryClient';
-import { resetEntranceUsage, useEntranceUsageStore } from '../stores/entranceUsage';
+import {
+  resetEntranceUsage,
+  rotateQuickActionNonce,
+  useEntranceUsageStore,
+} from '../stores/entranceUsage';
 import { resetAccountPreferences, usePreferencesStore } from '../stores/preferences';
 import { type Session, useSessionStore } from '../stores/session';
 import { showToast } from '../stores/toast';
@@ -10,13 +14,14 @@ import { closeOfflineCache, openOfflineCache } from './offlineCache';
 
 const SESSION_KEY = 'lintel.session';
 
+let pendingRestore: Promise<void> | undefined;
+
 async function activateSession(session: Session): Promise<void> {
   await openOfflineCache(session.userId);
   useSessionStore.setState({ status: 'signedIn', session });
 }
 
-/** Loads the preferences, the session and its cache. It makes no request. */
-export async function restoreSession(): Promise<void> {
+async function loadStoredSession(): Promise<void> {
   try {
     const [storedSession] = await Promise.all([
       getServices().tokenStore.getItem(SESSION_KEY),
@@ -31,6 +36,15 @@ export async function restoreSession(): Promise<void> {
   }
 }
 
+/**
+ * Loads the preferences, the session and its cache, without a request. Concurrent calls share one
+ * load, because each load starts a cache persister and sign-out stops only one.
+ */
+export function restoreSession(): Promise<void> {
+  pendingRestore ??= loadStoredSession().finally(() => (pendingRestore = undefined));
+  return pendingRestore;
+}
+
 /** The keychain can become readable later, for example after the phone's first unlock. */
 export function retryUnreadableSession(): void {
   if (useSessionStore.getState().status === 'unreadable') void restoreSession();
@@ -38,6 +52,8 @@ export function retryUnreadableSession(): void {
 
 export async function beginSession(session: Session): Promise<void> {
   await getServices().tokenStore.setItem(SESSION_KEY, JSON.stringify(session));
+  // The store saves only on a change, and a cold start must find the nonce that the icon carries.
+  rotateQuickActionNonce();
   await activateSession(session);
 }
 

@@ -1,6 +1,9 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
 import { meQuery } from '../../queries/me';
 import { membershipsQuery } from '../../queries/memberships';
 import { queryClient } from '../../queries/queryClient';
+import { useEntranceUsageStore } from '../../stores/entranceUsage';
 import { useSessionStore } from '../../stores/session';
 import { returnToForeground } from '../../testing/appState';
 import { buildErrorResponse, buildMembership, buildUser, SESSION } from '../../testing/fixtures';
@@ -37,7 +40,33 @@ const getCachedMemberships = () => queryClient.getQueryData(membershipsQuery.que
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
+test("the first session's quick action nonce survives a relaunch", async () => {
+  installServices({ isSignedIn: false });
+  await AsyncStorage.clear();
+
+  await beginSession(SESSION);
+
+  const storedUsage = JSON.parse((await AsyncStorage.getItem('lintel.entranceUsage')) ?? '{}');
+  expect(storedUsage.state?.quickActionNonce).toBe(
+    useEntranceUsageStore.getState().quickActionNonce,
+  );
+});
+
 describe('offline cache', () => {
+  test("receives none of the next account's data after concurrent restores", async () => {
+    const [tokenStore, cacheStorage] = [createMemoryStorage(), createMemoryStorage()];
+    tokenStore.items.set('lintel.session', JSON.stringify(SESSION));
+    installServices({ isSignedIn: false, services: { tokenStore, cacheStorage } });
+    await Promise.all([restoreSession(), restoreSession()]);
+    await endSession();
+
+    await beginSession({ token: 'next-token', userId: 'next-user' });
+    queryClient.setQueryData(meQuery.queryKey, buildUser());
+    await jest.advanceTimersByTimeAsync(PERSIST_DELAY_MS);
+
+    expect([...cacheStorage.items.keys()]).toEqual(['lintel.cache.next-user']);
+  });
+
   test('is restored at launch without a response from the server', async () => {
     await relaunchOffline(await startSession());
 

@@ -6,16 +6,11 @@ import { useSessionStore } from '../../stores/session';
 import { getServices } from '../appServices';
 import { subscribeToEvents } from '../liveEvents';
 import type { IncomingCall, SystemCallAction, Unsubscribe } from '../push/pushGateway';
-import { restoreSession } from '../session';
+import { retryUnreadableSession } from '../session';
 import { acceptCall, hangUpCall } from './callActions';
 import { fetchActiveCalls } from './callApi';
 import { dispatchCallEvent, getMediaSession, refreshCall, resetCalls } from './callController';
 import { startRingtoneWatcher } from './ringtone';
-
-/** A keychain that was locked at launch may be readable by now. Requests wait for the session. */
-function retryUnreadableSession(): void {
-  if (useSessionStore.getState().status === 'unreadable') void restoreSession();
-}
 
 function handlePush(call: IncomingCall): void {
   retryUnreadableSession();
@@ -59,7 +54,7 @@ function handleStreamEvent(event: StreamEvent): void {
     case 'media_signal': {
       const call = useCallStore
         .getState()
-        .calls.find((live) => live.mediaRoom === event.signal.room);
+        .calls.find(({ mediaRoom }) => mediaRoom === event.signal.room);
       if (call) getMediaSession(call.callId)?.receiveSignal(event.signal);
     }
   }
