@@ -1,7 +1,2 @@
-import { Redirect } from 'expo-router';
-import type { ReactElement } from 'react';
-
-/** The target of call notifications. `CallPresenter` shows the call over whichever route is open. */
-export default function CallRoute(): ReactElement {
-  return <Redirect href="/" />;
-}
+// The target of call notifications. The call is an overlay, so this route has no screen either.
+export { default } from './+not-found';

@@ -2,6 +2,7 @@ import { type EffectCallback, useEffect } from 'react';
 
 export const router = {
   back: jest.fn(),
+  canDismiss: jest.fn(() => false),
   canGoBack: jest.fn(() => true),
   dismissTo: jest.fn(),
   navigate: jest.fn(),

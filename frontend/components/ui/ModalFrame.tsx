@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useEffectEvent } from 'react';
 import {
   KeyboardAvoidingView,
   Pressable,
@@ -11,6 +11,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsCallVisible } from '../../stores/call';
+import { useOpenedMessageStore } from '../../stores/openedMessage';
 import { motion, space, useTheme } from '../../theme';
 import { ToastHost } from './ToastHost';
 
@@ -40,6 +41,13 @@ export function ModalFrame({
   const insets = useSafeAreaInsets();
   const isSliding = !useReducedMotion() && position === 'bottom';
   const isSuspended = useIsCallVisible() && !isAboveCall;
+
+  // A tapped notification opens its route only once no modal is presented.
+  const isBlockingRoute = useOpenedMessageStore(({ path }) => isVisible && path !== null);
+  const requestDismissal = useEffectEvent(onDismiss);
+  useEffect(() => {
+    if (isBlockingRoute) requestDismissal();
+  }, [isBlockingRoute]);
 
   return (
     <Modal
