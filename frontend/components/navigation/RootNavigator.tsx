@@ -33,7 +33,8 @@ export function RootNavigator(): ReactElement | null {
       value={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
     >
       <StatusBar style={scheme === 'dark' || isCallVisible ? 'light' : 'dark'} />
-      <View aria-hidden={isCallVisible} style={styles.fill}>
+      {/* Fabric flattens this view unless it is hidden, so each ring would reparent the stack. */}
+      <View aria-hidden={isCallVisible} collapsable={false} style={styles.fill}>
         <Stack screenOptions={{ headerShown: false }}>
           <Stack.Protected guard={status === 'signedIn'}>
             {SIGNED_IN_ROUTES.map((name) => (
