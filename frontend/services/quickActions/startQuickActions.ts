@@ -13,6 +13,8 @@ import { openEntrance } from '../openEntrance';
 import type { QuickAction, QuickActionSelection } from './quickActions';
 
 const MAX_ACTION_COUNT = 4;
+// An unreadable token store delays the session without limit, and an unlock is never queued.
+const MAX_SELECTION_AGE_MS = 5000;
 
 function listAccessibleEntrances(): EntranceAccess[] {
   return listEntranceAccess(
@@ -40,9 +42,11 @@ function buildActions(): QuickAction[] {
  * the app is restored from Recents. The single-use nonce keeps both from opening a door.
  */
 async function handleSelection({ entranceId, nonce }: QuickActionSelection): Promise<void> {
+  const selectedAtMs = Date.now();
   if (!(await waitForSession())) return;
   if (nonce !== useEntranceUsageStore.getState().quickActionNonce) return;
   rotateQuickActionNonce();
+  if (Date.now() - selectedAtMs > MAX_SELECTION_AGE_MS) return;
 
   const access = listAccessibleEntrances().find(({ entrance }) => entrance.id === entranceId);
   if (!access) return reportFailure('not_granted');

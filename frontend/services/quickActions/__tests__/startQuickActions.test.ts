@@ -3,6 +3,7 @@ import { entrancesQuery } from '../../../queries/entrances';
 import { membershipsQuery } from '../../../queries/memberships';
 import { queryClient } from '../../../queries/queryClient';
 import { recordEntranceUse } from '../../../stores/entranceUsage';
+import { useSessionStore } from '../../../stores/session';
 import { OPENED_DURATION_MS } from '../../../stores/unlocks';
 import { buildUnlockEvent } from '../../../testing/fixtures';
 import { installServices } from '../../../testing/installServices';
@@ -87,6 +88,24 @@ test('the action that is published after a use unlocks again', async () => {
 
   expect(countUnlocks()).toBe(2);
 });
+
+test.each([
+  [1000, 1],
+  [60_000, 0],
+])(
+  'a selection that waits %i ms for the session sends %i unlocks',
+  async (delayMs, expectedCount) => {
+    const { quickActions, gateAction, countUnlocks } = await publishActions();
+    useSessionStore.setState({ status: 'unreadable' });
+    quickActions.selectItem(gateAction);
+    await jest.advanceTimersByTimeAsync(delayMs);
+
+    useSessionStore.setState({ status: 'signedIn' });
+    await flushPromises();
+
+    expect(countUnlocks()).toBe(expectedCount);
+  },
+);
 
 test('the end of the session removes the actions', async () => {
   const { quickActions } = await publishActions();
