@@ -9,7 +9,7 @@ import { getApi } from './api';
 import type { EntranceAccess } from './entranceAccess';
 import { reportFailure } from './feedback';
 import { playHaptic } from './haptics';
-import { getUnlockFailure } from './unlockFailure';
+import { getUnlockFailure, mapUnlockError } from './unlockFailure';
 
 /** Returns the failure, or null when the entrance opened. */
 async function requestUnlock({ entrance, membership }: EntranceAccess): Promise<unknown> {
@@ -22,10 +22,8 @@ async function requestUnlock({ entrance, membership }: EntranceAccess): Promise<
     );
     return getUnlockFailure(event);
   } catch (error) {
-    if (!(error instanceof NetworkError)) return error;
-    if (error.isTimeout) return 'entrance_timeout';
-    setServerReachable(false);
-    return error;
+    if (error instanceof NetworkError && !error.isTimeout) setServerReachable(false);
+    return mapUnlockError(error);
   }
 }
 

@@ -1,4 +1,4 @@
-import type { ErrorCode, Schemas } from '@lintel/api-client';
+import { type ErrorCode, NetworkError, type Schemas } from '@lintel/api-client';
 
 type UnlockEvent = Schemas['UnlockEvent'];
 
@@ -11,4 +11,9 @@ const RESULT_CODES: Record<string, ErrorCode> = {
 export function getUnlockFailure({ result, messageKey }: UnlockEvent): ErrorCode | null {
   if (result === 'ok') return null;
   return messageKey ?? RESULT_CODES[result] ?? 'entrance_timeout';
+}
+
+/** Reports an unlock request that timed out as the entrance's timeout. Other errors are unchanged. */
+export function mapUnlockError(error: unknown): unknown {
+  return error instanceof NetworkError && error.isTimeout ? 'entrance_timeout' : error;
 }

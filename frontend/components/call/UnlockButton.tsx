@@ -8,12 +8,11 @@ import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { postUnlock } from '../../services/call/callApi';
 import type { LiveCall } from '../../services/call/callTypes';
 import { playHaptic } from '../../services/haptics';
-import { getUnlockFailure } from '../../services/unlockFailure';
+import { getUnlockFailure, mapUnlockError } from '../../services/unlockFailure';
+import { OPENED_DURATION_MS } from '../../stores/unlocks';
 import { space } from '../../theme';
 import { Button } from '../ui';
 import { CallNotice } from './CallNotice';
-
-const OPENED_DURATION_MS = 4_000;
 
 export function UnlockButton({ call }: { call: LiveCall }): ReactElement {
   const { t } = useTranslation('call');
@@ -23,7 +22,7 @@ export function UnlockButton({ call }: { call: LiveCall }): ReactElement {
     onSettled: (event) => playHaptic(event?.result === 'ok' ? 'success' : 'error'),
   });
   const isOpened = data?.result === 'ok';
-  const failure = error ?? (data && getUnlockFailure(data));
+  const failure = error ? mapUnlockError(error) : data && getUnlockFailure(data);
 
   useAnnouncement(isOpened ? t('unlock.opened') : undefined);
   useEffect(() => {
@@ -37,7 +36,7 @@ export function UnlockButton({ call }: { call: LiveCall }): ReactElement {
   }
   return (
     <View style={styles.container}>
-      {failure && (
+      {Boolean(failure) && (
         <CallNotice tone="danger" icon="alert-circle" message={getErrorMessage(failure)} />
       )}
       <Button

@@ -11,6 +11,8 @@ import {
 import { advanceTime, startCallHarness } from '../../../services/call/testing/callHarness';
 import { buildErrorResponse } from '../../../testing/fixtures';
 import { renderWithProviders } from '../../../testing/renderScreen';
+import { createPendingResponse } from '../../../testing/stubServer';
+import { DOUBLE_TAP_DELAY_MS } from '../../ui/TapGuard';
 import { CallPresenter } from '../CallPresenter';
 
 jest.mock('expo-audio', () => require('../../../services/call/testing/stubAudio'));
@@ -68,6 +70,7 @@ describe('the incoming screen', () => {
     const harness = await renderPresenter();
     await harness.ring();
 
+    await advanceTime(DOUBLE_TAP_DELAY_MS);
     await press('Decline');
 
     expect(screen.queryByTestId('call-screen')).toBeNull();
@@ -91,6 +94,7 @@ describe('the incoming screen', () => {
     const harness = await renderPresenter();
     await harness.runAction(() => harness.gateway.emitRing(buildIncomingCall({ isTest: true })));
 
+    await advanceTime(DOUBLE_TAP_DELAY_MS);
     await press('Accept');
 
     expect(screen.getByText('Your phone rings')).toBeOnTheScreen();
@@ -103,6 +107,7 @@ describe('the in-call screen', () => {
     await harness.ring();
     await harness.connectMedia();
     const videoView = screen.getByTestId('remote-video', { includeHiddenElements: true });
+    await advanceTime(DOUBLE_TAP_DELAY_MS);
     await press('Accept');
     harness.engine.VideoView.mockClear();
 
@@ -158,6 +163,17 @@ describe('the in-call screen', () => {
     expect(screen.getByText('They can hear you, not see you')).toBeOnTheScreen();
   });
 
+  it('does not accept a waiting call on the second tap of a double tap on End', async () => {
+    const harness = await renderActiveCall();
+    await harness.ring({ id: SECOND_CALL_ID });
+    fireEvent.press(screen.getByRole('button', { name: 'End' }));
+    await advanceTime(100);
+
+    await press('Accept');
+
+    expect(harness.countRequests(`POST /api/v1/calls/${SECOND_CALL_ID}/accept`)).toBe(0);
+  });
+
   it('switches to a waiting call', async () => {
     const harness = await renderActiveCall();
     harness.routes[`POST /api/v1/calls/${SECOND_CALL_ID}/accept`] = buildWonCall({
@@ -187,6 +203,16 @@ describe('Unlock', () => {
     harness.routes[UNLOCK] = { result: 'timeout', messageKey: 'entrance_timeout' };
 
     await press('Unlock');
+
+    expect(screen.getByText(/Entrance didn.t respond/)).toBeOnTheScreen();
+  });
+
+  it('says that the entrance did not respond when the request times out', async () => {
+    const harness = await renderActiveCall();
+    harness.routes[UNLOCK] = createPendingResponse;
+
+    await press('Unlock');
+    await advanceTime(15_000);
 
     expect(screen.getByText(/Entrance didn.t respond/)).toBeOnTheScreen();
   });
