@@ -29,6 +29,14 @@ function InlinePicker({
   );
 }
 
+/** `dismiss` rejects when the activity is gone, and then no dialog is left either. */
+function dismissDialogs(): void {
+  void Promise.allSettled([
+    DateTimePickerAndroid.dismiss('date'),
+    DateTimePickerAndroid.dismiss('time'),
+  ]);
+}
+
 /** Android has no combined dialog, so `datetime` asks for the date and then for the time. */
 function DialogPicker(props: DateTimePickerProps): null {
   const [{ uses24hourClock }] = useCalendars();
@@ -53,7 +61,10 @@ function DialogPicker(props: DateTimePickerProps): null {
   const openFirstDialog = useEffectEvent(() =>
     openDialog(props.mode === 'time' ? 'time' : 'date', props.value),
   );
-  useEffect(() => openFirstDialog(), []);
+  useEffect(() => {
+    openFirstDialog();
+    return dismissDialogs;
+  }, []);
   return null;
 }
 

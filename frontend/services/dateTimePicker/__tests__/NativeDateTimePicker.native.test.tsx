@@ -1,5 +1,5 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { render } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import '../../../locales';
@@ -8,7 +8,7 @@ import { NativeDateTimePicker } from '../NativeDateTimePicker';
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
   default: jest.fn(() => null),
-  DateTimePickerAndroid: { open: jest.fn() },
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
 }));
 
 const SELECTED_VALUE = new Date('2027-03-14T13:00:00Z');
@@ -49,4 +49,14 @@ test('reports one value once the date and the time are both chosen', () => {
   }
 
   expect(onChange.mock.calls).toEqual([[SELECTED_VALUE]]);
+});
+
+test("dismisses Android's dialogs when it unmounts", () => {
+  renderPicker();
+  jest.mocked(DateTimePickerAndroid.dismiss).mockClear();
+
+  screen.unmount();
+
+  const expectedModes = Platform.OS === 'ios' ? [] : ['date', 'time'];
+  expect(jest.mocked(DateTimePickerAndroid.dismiss).mock.calls.flat()).toEqual(expectedModes);
 });
