@@ -30,11 +30,15 @@ export function PasswordRow(): ReactElement {
     setPassword.mutate(password, {
       onSuccess: () => {
         setIsEditing(false);
-        reset();
         reportSuccess(t('password.saved'));
       },
     }),
   );
+
+  function clearForm(): void {
+    reset();
+    setPassword.reset();
+  }
 
   return (
     <>
@@ -49,7 +53,7 @@ export function PasswordRow(): ReactElement {
         isVisible={isEditing}
         title={title}
         onClose={() => setIsEditing(false)}
-        onHidden={setPassword.reset}
+        onHidden={clearForm}
       >
         <Text color="textSecondary">{t('password.description')}</Text>
         <Controller

@@ -162,6 +162,17 @@ test('a short password is not sent', async () => {
   expect(listRequests('PUT /me/password')).toEqual([]);
 });
 
+test('a typed password is cleared when its sheet closes', async () => {
+  await renderOnFakeServer(<SettingsScreen />);
+  await press('button', 'Set a password');
+  fireEvent.changeText(screen.getByLabelText('New password'), 'a long passphrase');
+
+  await press('button', 'Close');
+  await press('button', 'Set a password');
+
+  expect(screen.getByLabelText('New password')).toHaveDisplayValue('');
+});
+
 test('a saved password turns the row into "Change password"', async () => {
   await renderOnFakeServer(<SettingsScreen />);
 
