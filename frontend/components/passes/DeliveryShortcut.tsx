@@ -6,6 +6,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { useGrantedEntrances } from '../../hooks/useGrantedEntrances';
 import { useIdempotencyKey } from '../../hooks/useIdempotencyKey';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useCreateDeliveryPass } from '../../queries/passes';
 import { reportFailure } from '../../services/feedback';
 import { playHaptic } from '../../services/haptics';
@@ -20,6 +21,7 @@ export function DeliveryShortcut({
 }): ReactElement | null {
   const { t } = useTranslation('passes');
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const entrances = useGrantedEntrances(membership).data ?? [];
   const creation = useCreateDeliveryPass();
   const { getKey, resetKeys } = useIdempotencyKey();
@@ -59,7 +61,7 @@ export function DeliveryShortcut({
             creation.isPending ? (
               <ActivityIndicator aria-hidden color={colors.accentText} style={styles.spinner} />
             ) : (
-              <IconTile icon="cube-outline" />
+              !isLargeText && <IconTile icon="cube-outline" />
             )
           }
           isDisabled={creation.isPending}

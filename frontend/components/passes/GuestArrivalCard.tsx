@@ -1,7 +1,7 @@
 import type { ErrorCode } from '@lintel/api-client';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
@@ -33,6 +33,7 @@ export function GuestArrivalCard({
   const { colors } = useTheme();
   const isOffline = useIsOffline();
   const isStacked = useIsLargeText();
+  const windowHeight = useWindowDimensions().height;
   const { admitGuest, isPending } = useAdmitGuest(arrival, onClose);
   const title = t('arrival.title', { label: arrival.passLabel, entrance: arrival.entranceName });
   const reason = t(`arrival.reasons.${REASONS[arrival.reason] ?? 'outsideHours'}`);
@@ -46,15 +47,19 @@ export function GuestArrivalCard({
     <View style={[styles.elevation, { boxShadow: `0 12px 40px ${colors.scrim}` }]}>
       <GradientCard style={styles.card}>
         <View style={styles.summary}>
-          <IconTile icon="walk-outline" tone="warning" />
-          <View style={styles.fill}>
+          {!isStacked && <IconTile icon="walk-outline" tone="warning" />}
+          {/* Enlarged text scrolls here, so that the buttons stay on screen. */}
+          <ScrollView
+            style={[styles.fill, { maxHeight: windowHeight / 3 }]}
+            alwaysBounceVertical={false}
+          >
             <Text role="heading" variant="bodyStrong">
               {title}
             </Text>
             <Text variant="detail" color="textSecondary">
               {`${arrival.propertyName}\n${reason}`}
             </Text>
-          </View>
+          </ScrollView>
         </View>
         <View
           accessible
