@@ -6,7 +6,7 @@ import { INITIAL_MEDIA_STATE, type MediaState } from '../services/media/mediaSes
 
 export interface CallAudioVideo extends MediaState {
   isSpeakerOn: boolean;
-  /** True while the app, not the system, owes this call a ringtone. */
+  /** True while the app must play this call's ringtone, because the system does not. */
   needsRingtone: boolean;
 }
 

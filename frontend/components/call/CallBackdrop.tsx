@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { motion, useTheme, withOpacity } from '../../theme';
 
-/** An opaque ground: the blurred snapshot, or a tint of the accent without one. */
+/** An opaque background: the blurred snapshot, or a tint of the accent without one. */
 export function CallBackdrop({ snapshotUrl }: { snapshotUrl: string | null }): ReactElement {
   const { colors } = useTheme();
   // The scrim is dense enough that secondary text keeps its contrast over a bright picture.

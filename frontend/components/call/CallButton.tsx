@@ -46,7 +46,7 @@ export function CallButton({
     >
       <View style={[{ width: diameter, height: diameter }, isDisabled && styles.disabled]}>
         {variant === 'accept' && <PulseRing color={backgroundColor} />}
-        <View style={[styles.circle, { backgroundColor }, variant === 'decline' && styles.hungUp]}>
+        <View style={[styles.circle, { backgroundColor }, variant === 'decline' && styles.rotated]}>
           <Icon
             name={icon}
             size={diameter * 0.42}
@@ -69,6 +69,6 @@ export function CallButton({
 const styles = StyleSheet.create({
   button: { flex: 1, alignItems: 'center', gap: space.sm },
   circle: { flex: 1, borderRadius: 999, alignItems: 'center', justifyContent: 'center' },
-  hungUp: { transform: [{ rotate: '135deg' }] },
+  rotated: { transform: [{ rotate: '135deg' }] },
   disabled: { opacity: 0.4 },
 });

@@ -57,13 +57,14 @@ export function InCallScreen({
   const paddingTop = useSafeAreaInsets().top + space.lg;
   const paddingBottom = useBottomInset() + space.sm;
   const statusKey = getStatusKey(call, audioVideo);
-  const scrim = (opacity: number): string => withOpacity(colors.background, videoFit ? opacity : 0);
+  const getScrimColor = (opacity: number): string =>
+    withOpacity(colors.background, videoFit ? opacity : 0);
 
   return (
     <View style={styles.screen}>
       <View style={[styles.header, { paddingTop }]}>
         <LinearGradient
-          colors={[scrim(0.85), scrim(0.62), scrim(0)]}
+          colors={[getScrimColor(0.85), getScrimColor(0.62), getScrimColor(0)]}
           locations={[0, 0.55, 1]}
           style={[StyleSheet.absoluteFill, styles.topScrim]}
         />
@@ -109,7 +110,7 @@ export function InCallScreen({
 
       <View style={[styles.footer, { paddingBottom }]}>
         <LinearGradient
-          colors={[scrim(0), scrim(0.72), scrim(0.94)]}
+          colors={[getScrimColor(0), getScrimColor(0.72), getScrimColor(0.94)]}
           locations={[0, 0.45, 1]}
           style={StyleSheet.absoluteFill}
         />

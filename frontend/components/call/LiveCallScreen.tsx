@@ -40,7 +40,7 @@ export const LiveCallScreen = memo(function LiveCallScreen({
   }, [sentReply]);
 
   const { videoTrack, status } = audioVideo;
-  // A frozen frame must never pass for the live picture.
+  // The last frame is hidden while media is disconnected, since it could be mistaken for live video.
   const isVideoLive = call.phase === 'active' && status === 'connected' && videoTrack !== null;
 
   function openReplySheet(): void {

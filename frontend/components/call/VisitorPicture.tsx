@@ -32,7 +32,7 @@ interface CallSymbolProps {
   isPulsing: boolean;
 }
 
-/** Stands where the picture would be. */
+/** The placeholder for a call without a snapshot or video. */
 export function CallSymbol({ icon, caption, isPulsing }: CallSymbolProps): ReactElement {
   const { colors } = useTheme();
   return (

@@ -11,7 +11,7 @@ import type { ServerCall } from './callTypes';
 export type ReplyPreset = NonNullable<Schemas['CallReply']['preset']>;
 export type Reply = { preset: ReplyPreset } | { text: string };
 
-function withCallId(id: string): { params: { path: { id: string } } } {
+function buildCallParams(id: string): { params: { path: { id: string } } } {
   return { params: { path: { id } } };
 }
 
@@ -20,23 +20,23 @@ export function fetchActiveCalls(): Promise<ServerCall[]> {
 }
 
 export function fetchCall(callId: string): Promise<ServerCall> {
-  return unwrapResponse(getApi().GET('/api/v1/calls/{id}', withCallId(callId)));
+  return unwrapResponse(getApi().GET('/api/v1/calls/{id}', buildCallParams(callId)));
 }
 
 export function postAccept(callId: string): Promise<ServerCall> {
-  return unwrapResponse(getApi().POST('/api/v1/calls/{id}/accept', withCallId(callId)));
+  return unwrapResponse(getApi().POST('/api/v1/calls/{id}/accept', buildCallParams(callId)));
 }
 
 export async function postDecline(callId: string): Promise<void> {
-  await unwrapResponse(getApi().POST('/api/v1/calls/{id}/decline', withCallId(callId)));
+  await unwrapResponse(getApi().POST('/api/v1/calls/{id}/decline', buildCallParams(callId)));
 }
 
 export async function postEnd(callId: string): Promise<void> {
-  await unwrapResponse(getApi().POST('/api/v1/calls/{id}/end', withCallId(callId)));
+  await unwrapResponse(getApi().POST('/api/v1/calls/{id}/end', buildCallParams(callId)));
 }
 
 export async function postReply(callId: string, body: Reply): Promise<void> {
-  const options = { ...withCallId(callId), body };
+  const options = { ...buildCallParams(callId), body };
   await unwrapResponse(getApi().POST('/api/v1/calls/{id}/replies', options));
 }
 

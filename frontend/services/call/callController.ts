@@ -110,7 +110,7 @@ function runEffect(effect: CallEffect): void {
 async function startRinging(call: LiveCall): Promise<void> {
   const { callId, entranceName, propertyName, unitName, hasCamera, snapshotUrl, isTest } = call;
   runtimes.set(callId, new CallRuntime(call, dispatchCallEvent));
-  // A visitor on video is watched at arm's length; a voice call starts at the ear.
+  // A video call starts on the speaker, so that the screen stays visible. A voice call uses the earpiece.
   updateAudioVideo(callId, { isSpeakerOn: hasCamera });
 
   const details = { callId, entranceName, propertyName, unitName, hasCamera, snapshotUrl, isTest };

@@ -36,7 +36,7 @@ export function applyCallEvent(state: CallState, event: CallEvent): CallTransiti
     case 'signed_out':
       return state.calls.reduce(
         (transition, { callId }) =>
-          chain(transition, (next) => endCall(next, callId, 'signed_out')),
+          chainTransitions(transition, (next) => endCall(next, callId, 'signed_out')),
         toTransition(state),
       );
     case 'ending_dismissed':
@@ -56,13 +56,19 @@ function toTransition(state: CallState, ...effects: CallEffect[]): CallTransitio
   return { state, effects };
 }
 
-function chain(first: CallTransition, step: (state: CallState) => CallTransition): CallTransition {
+function chainTransitions(
+  first: CallTransition,
+  step: (state: CallState) => CallTransition,
+): CallTransition {
   const second = step(first.state);
   return toTransition(second.state, ...first.effects, ...second.effects);
 }
 
 function replaceCall(state: CallState, call: LiveCall): CallState {
-  return { ...state, calls: state.calls.map((old) => (old.callId === call.callId ? call : old)) };
+  return {
+    ...state,
+    calls: state.calls.map((other) => (other.callId === call.callId ? call : other)),
+  };
 }
 
 function createRingingCall({ ringDeadlineMs, ...details }: IncomingCall): LiveCall {
@@ -100,51 +106,57 @@ function applyPush(state: CallState, push: IncomingCall, nowMs: number): CallTra
   return toTransition(ringing.state, ...ringing.effects, ...verification);
 }
 
-function applyServerCall(state: CallState, server: ServerCall, nowMs: number): CallTransition {
-  const callId = server.id;
-  if (server.cancelReason) return endCall(state, callId, server.cancelReason);
+function applyServerCall(state: CallState, serverCall: ServerCall, nowMs: number): CallTransition {
+  const callId = serverCall.id;
+  if (serverCall.cancelReason) return endCall(state, callId, serverCall.cancelReason);
 
-  const hasWon = server.status === 'answered';
+  const hasWon = serverCall.status === 'answered';
   if (findEndReason(state, callId)) {
     // An accept won after the user had left, or the end request was lost.
     return hasWon ? toTransition(state, { type: 'send_end', callId }) : toTransition(state);
   }
 
-  const known = findCall(state, callId);
-  if (known?.phase === 'active') {
-    return toTransition(replaceCall(state, { ...known, canUnlock: server.canUnlock }));
+  const existingCall = findCall(state, callId);
+  if (existingCall?.phase === 'active') {
+    return toTransition(replaceCall(state, { ...existingCall, canUnlock: serverCall.canUnlock }));
   }
 
-  const deadlineMs = nowMs + server.remainingMs;
+  const deadlineMs = nowMs + serverCall.remainingMs;
   const call: LiveCall = {
-    ...(known ?? createRingingCall(toIncomingCall(server, deadlineMs))),
-    deadlineMs: known?.phase === 'accepting' ? known.deadlineMs : deadlineMs,
-    mediaRoom: server.mediaRoom,
-    canUnlock: server.canUnlock,
+    ...(existingCall ?? createRingingCall(toIncomingCall(serverCall, deadlineMs))),
+    deadlineMs: existingCall?.phase === 'accepting' ? existingCall.deadlineMs : deadlineMs,
+    mediaRoom: serverCall.mediaRoom,
+    canUnlock: serverCall.canUnlock,
   };
-  const described = known ? toTransition(replaceCall(state, call)) : startRinging(state, call);
-  return hasWon ? chain(described, (next) => activateCall(next, call, deadlineMs)) : described;
+  const transition = existingCall
+    ? toTransition(replaceCall(state, call))
+    : startRinging(state, call);
+  return hasWon
+    ? chainTransitions(transition, (next) => activateCall(next, call, deadlineMs))
+    : transition;
 }
 
-function toIncomingCall(server: ServerCall, ringDeadlineMs: number): IncomingCall {
-  const { id: callId, entranceName, propertyName, unitName, hasCamera, snapshotUrl } = server;
+function toIncomingCall(serverCall: ServerCall, ringDeadlineMs: number): IncomingCall {
+  const { id: callId, entranceName, propertyName, unitName, hasCamera, snapshotUrl } = serverCall;
   const details = { callId, entranceName, propertyName, unitName, hasCamera, snapshotUrl };
   return { ...details, ringDeadlineMs, isTest: false };
 }
 
 /** Puts `call` on screen, and hangs up the conversation that was there. */
 function moveToForeground(state: CallState, call: LiveCall): CallTransition {
-  const previous = state.calls.find((old) => old.callId !== call.callId && old.phase !== 'ringing');
-  const hungUp = previous ? applyHangUp(state, previous.callId) : toTransition(state);
-  const waitingCalls = hungUp.state.calls.filter((old) => old.callId !== call.callId);
-  return toTransition({ ...hungUp.state, calls: [call, ...waitingCalls] }, ...hungUp.effects);
+  const previous = state.calls.find(
+    (other) => other.callId !== call.callId && other.phase !== 'ringing',
+  );
+  const hangUp = previous ? applyHangUp(state, previous.callId) : toTransition(state);
+  const waitingCalls = hangUp.state.calls.filter((other) => other.callId !== call.callId);
+  return toTransition({ ...hangUp.state, calls: [call, ...waitingCalls] }, ...hangUp.effects);
 }
 
 function activateCall(state: CallState, call: LiveCall, deadlineMs: number): CallTransition {
   const answeredAtMs = deadlineMs - CALL_LIMIT_MS;
   // Only a restart of the app finds a won call that it did not see being accepted.
   const isResumed = call.phase === 'ringing';
-  return chain(
+  return chainTransitions(
     moveToForeground(state, { ...call, phase: 'active', deadlineMs, answeredAtMs }),
     (next) => toTransition(next, { type: 'start_conversation', callId: call.callId, isResumed }),
   );
@@ -163,7 +175,7 @@ function applyAccept(state: CallState, callId: string, nowMs: number): CallTrans
   if (ringing.isTest) return endCall(state, callId, 'test_completed');
 
   const call: LiveCall = { ...ringing, phase: 'accepting', deadlineMs: nowMs + ACCEPT_TIMEOUT_MS };
-  return chain(moveToForeground(state, call), (next) =>
+  return chainTransitions(moveToForeground(state, call), (next) =>
     toTransition(next, { type: 'start_accepting', callId }),
   );
 }
@@ -175,7 +187,9 @@ function applyHangUp(state: CallState, callId: string): CallTransition {
 
   const reason = call.phase === 'ringing' ? 'declined_locally' : 'ended_locally';
   const type = call.phase === 'active' ? 'send_end' : 'send_decline';
-  return chain(endCall(state, callId, reason), (next) => toTransition(next, { type, callId }));
+  return chainTransitions(endCall(state, callId, reason), (next) =>
+    toTransition(next, { type, callId }),
+  );
 }
 
 const DEADLINE_END_REASONS = {
@@ -199,7 +213,7 @@ function endCall(state: CallState, callId: string, reason: EndReason): CallTrans
   const call = findCall(state, callId);
   if (!call) return toTransition({ ...state, endedCalls }, release);
 
-  const calls = state.calls.filter((old) => old !== call);
+  const calls = state.calls.filter((other) => other !== call);
   const hasEnding = calls.length === 0 && reason !== 'declined_locally';
   return toTransition({ calls, ending: hasEnding ? { call, reason } : null, endedCalls }, release);
 }
