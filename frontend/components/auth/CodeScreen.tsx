@@ -11,7 +11,7 @@ import { playHaptic } from '../../services/haptics';
 import { space } from '../../theme';
 import { Button, NavigationHeader, Screen } from '../ui';
 import { CodeField } from './CodeField';
-import { Intro } from './Intro';
+import { StepHeading } from './StepHeading';
 import { ResendButton } from './ResendButton';
 import { CODE_LENGTH, extractCode } from './signInSchemas';
 
@@ -63,7 +63,7 @@ function CodeForm({ email }: { email: string }): ReactElement {
         />
       }
     >
-      <Intro title={t('code.title')} message={t('code.message', { email })} />
+      <StepHeading title={t('code.title')} message={t('code.message', { email })} />
       <CodeField code={code} error={errorMessage} onChange={changeCode} />
       <View style={styles.actions}>
         <Button

@@ -9,7 +9,7 @@ import { useSignIn } from '../../queries/auth';
 import { playHaptic } from '../../services/haptics';
 import { Button, NavigationHeader, Screen } from '../ui';
 import { EmailField } from './EmailField';
-import { Intro } from './Intro';
+import { StepHeading } from './StepHeading';
 import { PasswordField } from './PasswordField';
 import { passwordFormSchema } from './signInSchemas';
 
@@ -41,7 +41,7 @@ export function PasswordScreen(): ReactElement {
         />
       }
     >
-      <Intro title={t('password.title')} message={t('password.message')} />
+      <StepHeading title={t('password.title')} message={t('password.message')} />
       <EmailField
         control={control}
         label={t('email.label')}

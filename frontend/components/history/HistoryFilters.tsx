@@ -9,19 +9,19 @@ import { Chip } from '../ui';
 
 const TYPES = [undefined, 'call', 'unlock', 'pass', 'pin'] as const;
 
-interface ChipGroupProps<Value> {
+interface FilterChipsProps<Value> {
   accessibilityLabel: string;
   options: { value: Value; label: string }[];
   value: Value;
   onChange: (value: Value) => void;
 }
 
-function ChipGroup<Value extends string | undefined>({
+function FilterChips<Value extends string | undefined>({
   accessibilityLabel,
   options,
   value,
   onChange,
-}: ChipGroupProps<Value>): ReactElement {
+}: FilterChipsProps<Value>): ReactElement {
   return (
     <ScrollView
       horizontal
@@ -56,14 +56,14 @@ export function HistoryFilters({
   const { t } = useTranslation('history');
   return (
     <View style={styles.filters}>
-      <ChipGroup
+      <FilterChips
         accessibilityLabel={t('filters.type')}
         options={TYPES.map((value) => ({ value, label: t(`filters.${value ?? 'all'}`) }))}
         value={filter.type}
         onChange={(type) => onChange({ ...filter, type })}
       />
       {properties.length > 1 && (
-        <ChipGroup
+        <FilterChips
           accessibilityLabel={t('filters.property')}
           options={[
             { value: undefined, label: t('filters.allProperties') },

@@ -9,8 +9,9 @@ import { useHistory } from '../../hooks/useHistory';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import type { HistoryFilter } from '../../queries/history';
 import { groupByDay } from '../../services/historyPages';
-import { radius, space, useTheme } from '../../theme';
+import { space } from '../../theme';
 import {
+  CardSegment,
   EmptyState,
   OfflineBanner,
   QueryState,
@@ -35,7 +36,7 @@ interface ListItem {
 
 interface HistoryListProps {
   filter: HistoryFilter;
-  hasProperty: boolean;
+  showsPropertyName: boolean;
   onClearFilter: () => void;
   onSelect: (entry: HistoryEntry) => void;
 }
@@ -57,12 +58,11 @@ function DayHeading({ entry }: { entry: HistoryEntry }): ReactElement {
 
 export function HistoryList({
   filter,
-  hasProperty,
+  showsPropertyName,
   onClearFilter,
   onSelect,
 }: HistoryListProps): ReactElement {
   const { t } = useTranslation('history');
-  const { colors } = useTheme();
   const isOffline = useIsOffline();
   const history = useHistory(filter);
   const items = useMemo(() => buildItems(history.entries ?? []), [history.entries]);
@@ -71,20 +71,12 @@ export function HistoryList({
   const listRef = useRef<FlatList<ListItem>>(null);
   useScrollToTop(listRef);
 
-  // Each row draws its own part of the day's card, so that a long day is virtualized too.
   const renderItem = ({ item }: { item: ListItem }): ReactElement => (
     <View style={item.isLastOfDay && styles.dayEnd}>
       {item.isFirstOfDay && <DayHeading entry={item.entry} />}
-      <View
-        style={[
-          styles.row,
-          { backgroundColor: colors.surface, borderColor: colors.border },
-          item.isFirstOfDay && styles.firstRow,
-          item.isLastOfDay && styles.lastRow,
-        ]}
-      >
-        <HistoryRow entry={item.entry} hasProperty={hasProperty} onPress={onSelect} />
-      </View>
+      <CardSegment isFirst={item.isFirstOfDay} isLast={item.isLastOfDay}>
+        <HistoryRow entry={item.entry} showsPropertyName={showsPropertyName} onPress={onSelect} />
+      </CardSegment>
     </View>
   );
 
@@ -131,11 +123,4 @@ export function HistoryList({
 const styles = StyleSheet.create({
   heading: { marginBottom: space.md },
   dayEnd: { marginBottom: space.md },
-  row: { borderWidth: 1, borderTopWidth: 0, overflow: 'hidden' },
-  firstRow: {
-    borderTopWidth: 1,
-    borderTopLeftRadius: radius.card,
-    borderTopRightRadius: radius.card,
-  },
-  lastRow: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
 });

@@ -15,14 +15,14 @@ interface HistoryRowProps {
   /** For a list without day headings. */
   hasDate?: boolean;
   /** For a list that mixes properties. */
-  hasProperty?: boolean;
+  showsPropertyName?: boolean;
 }
 
 export const HistoryRow = memo(function HistoryRow({
   entry,
   onPress,
   hasDate = false,
-  hasProperty = false,
+  showsPropertyName = false,
 }: HistoryRowProps): ReactElement {
   const { formatTime, formatDay } = useFormatters(entry.timezone);
   const { icon, origin, actor, result } = useEntrySummary(entry);
@@ -30,7 +30,7 @@ export const HistoryRow = memo(function HistoryRow({
   const time = formatTime(entry.at);
   const lines = [
     `${origin} · ${actor}`,
-    ...(hasProperty ? [entry.propertyName] : []),
+    ...(showsPropertyName ? [entry.propertyName] : []),
     ...(hasDate ? [formatDay(entry.at)] : []),
   ];
 

@@ -51,7 +51,7 @@ export function HistoryScreen(): ReactElement {
       <HistoryList
         key={`${filter.type}/${filter.propertyId}`}
         filter={filter}
-        hasProperty={listedProperties.length > 1}
+        showsPropertyName={listedProperties.length > 1}
         onClearFilter={() => setSelectedFilter({})}
         onSelect={setSelectedEntry}
       />

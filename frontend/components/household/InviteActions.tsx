@@ -19,7 +19,7 @@ export function InviteActions({ member, onDone }: InviteActionsProps): ReactElem
   const cancel = useRemoveMember();
   const error = resend.error ?? cancel.error;
 
-  function complete(message: string): void {
+  function completeAction(message: string): void {
     onDone();
     reportSuccess(message);
   }
@@ -27,7 +27,7 @@ export function InviteActions({ member, onDone }: InviteActionsProps): ReactElem
   function resendInvite(): void {
     cancel.reset();
     resend.mutate(member.id, {
-      onSuccess: () => complete(t('invite.sent', { email: member.email })),
+      onSuccess: () => completeAction(t('invite.sent', { email: member.email })),
     });
   }
 
@@ -35,7 +35,7 @@ export function InviteActions({ member, onDone }: InviteActionsProps): ReactElem
     resend.reset();
     cancel.mutate(
       { id: member.id, revokePasses: false },
-      { onSuccess: () => complete(t('invite.cancelled')) },
+      { onSuccess: () => completeAction(t('invite.cancelled')) },
     );
   }
 

@@ -11,7 +11,7 @@ import { RemoveMemberDialog } from './RemoveMemberDialog';
 type Member = Schemas['HouseholdMember'];
 
 /** iOS presents the dialog only after the sheet has closed, which is the step between them. */
-type Step = 'closed' | 'sheet' | 'leavingSheet' | 'dialog';
+type Step = 'closed' | 'sheet' | 'sheetClosing' | 'dialog';
 
 interface MemberListProps {
   members: Member[];
@@ -62,7 +62,7 @@ export function MemberList({ members, isEditable }: MemberListProps): ReactEleme
             isVisible={step === 'sheet'}
             title={t(selectedMember.status === 'invited' ? 'invite.details' : 'member')}
             onClose={closeModal}
-            onHidden={() => step === 'leavingSheet' && setStep('dialog')}
+            onHidden={() => step === 'sheetClosing' && setStep('dialog')}
           >
             <RowGroup>
               <MemberRow member={selectedMember} />
@@ -75,7 +75,7 @@ export function MemberList({ members, isEditable }: MemberListProps): ReactEleme
                 icon="person-remove-outline"
                 tone="danger"
                 size="large"
-                onPress={() => setStep('leavingSheet')}
+                onPress={() => setStep('sheetClosing')}
               />
             )}
           </Sheet>

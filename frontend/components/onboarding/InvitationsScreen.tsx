@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useDeclineInvitation } from '../../queries/memberships';
 import { reportFailure } from '../../services/feedback';
-import { Intro } from '../auth/Intro';
+import { StepHeading } from '../auth/StepHeading';
 import { Dialog, OfflineBanner, Screen } from '../ui';
 import { InvitationCard } from './InvitationCard';
 
@@ -34,7 +34,7 @@ export function InvitationsScreen({
 
   return (
     <Screen header={header} footer={footer}>
-      <Intro title={t('invitations.title')} message={t('invitations.message')} />
+      <StepHeading title={t('invitations.title')} message={t('invitations.message')} />
       <OfflineBanner />
       {invitations.map((invitation, index) => (
         <InvitationCard

@@ -15,7 +15,7 @@ export function NoPropertyScreen(): ReactElement {
   const { refetch, isRefetching } = useMemberships();
   const signOut = useSignOut();
 
-  async function checkAgain(): Promise<void> {
+  async function refetchMemberships(): Promise<void> {
     const { data, error } = await refetch();
     if (error) reportFailure(error);
     else if (data?.length === 0) showToast({ message: t('noProperty.unchanged'), tone: 'neutral' });
@@ -39,7 +39,11 @@ export function NoPropertyScreen(): ReactElement {
         icon="business-outline"
         title={t('noProperty.title')}
         message={user && t('noProperty.message', { email: user.email })}
-        action={{ label: t('noProperty.checkAgain'), isLoading: isRefetching, onPress: checkAgain }}
+        action={{
+          label: t('noProperty.checkAgain'),
+          isLoading: isRefetching,
+          onPress: refetchMemberships,
+        }}
       />
     </Screen>
   );

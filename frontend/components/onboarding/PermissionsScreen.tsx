@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { usePermissions } from '../../hooks/usePermissions';
 import type { PermissionName } from '../../queries/permissions';
-import { Intro } from '../auth/Intro';
+import { StepHeading } from '../auth/StepHeading';
 import { Button, Screen } from '../ui';
 import { BrandHeader } from './BrandHeader';
 import { PermissionCard } from './PermissionCard';
@@ -24,7 +24,7 @@ export function PermissionsScreen({ onComplete }: { onComplete: () => void }): R
 
   if (!permissions || isUnnecessary) return null;
 
-  async function promptFor(names: PermissionName[]): Promise<void> {
+  async function requestPermissions(names: PermissionName[]): Promise<void> {
     setHasPrompted(true);
     // The system shows one prompt at a time.
     for (const name of names) await requestPermission(name);
@@ -38,18 +38,20 @@ export function PermissionsScreen({ onComplete }: { onComplete: () => void }): R
           label={t('common:actions.continue')}
           variant="solid"
           size="large"
-          onPress={() => promptFor(REQUIRED_PERMISSIONS.filter(isUndetermined)).finally(onComplete)}
+          onPress={() =>
+            requestPermissions(REQUIRED_PERMISSIONS.filter(isUndetermined)).finally(onComplete)
+          }
         />
       }
     >
-      <Intro title={t('permissions.title')} message={t('permissions.message')} />
+      <StepHeading title={t('permissions.title')} message={t('permissions.message')} />
       {ALL_PERMISSIONS.map((name) => (
         <PermissionCard
           key={name}
           name={name}
           status={permissions[name]}
           isOptional={!REQUIRED_PERMISSIONS.includes(name)}
-          onRequest={() => promptFor([name])}
+          onRequest={() => requestPermissions([name])}
         />
       ))}
     </Screen>

@@ -6,7 +6,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useUpdateDnd } from '../../queries/dnd';
 import { reportFailure } from '../../services/feedback';
-import { DateTimeRow, FieldError, SwitchRow } from '../ui';
+import { FieldError, SwitchRow, TimeOfDayRow } from '../ui';
 import { Section } from './Section';
 
 /** Times of day as "HH:MM", in the property's time zone. */
@@ -16,12 +16,6 @@ interface Schedule {
 }
 
 const DEFAULT_SCHEDULE: Schedule = { start: '22:00', end: '07:00' };
-
-// The picker edits an instant. A fixed day in UTC has every time of day, which a day with a
-// daylight saving change does not.
-const PICKER_TIME_ZONE = 'UTC';
-const toPickerDate = (timeOfDay: string): Date => new Date(`2000-01-01T${timeOfDay}:00Z`);
-const toTimeOfDay = (date: Date): string => date.toISOString().slice(11, 16);
 
 export function DndCard({ membership }: { membership: Schemas['Membership'] }): ReactElement {
   const { t } = useTranslation('settings');
@@ -82,14 +76,12 @@ export function DndCard({ membership }: { membership: Schemas['Membership'] }): 
         />
         {schedule &&
           (['start', 'end'] as const).map((bound) => (
-            <DateTimeRow
+            <TimeOfDayRow
               key={bound}
               title={t(`dnd.${bound}`)}
-              mode="time"
-              timeZone={PICKER_TIME_ZONE}
-              value={toPickerDate(schedule[bound])}
+              value={schedule[bound]}
               isDisabled={isOffline}
-              onChange={(date) => changeSchedule({ ...schedule, [bound]: toTimeOfDay(date) })}
+              onChange={(time) => changeSchedule({ ...schedule, [bound]: time })}
             />
           ))}
       </Section>

@@ -17,7 +17,7 @@ export function Glow({ centerX = 50, centerY = 30, spread = 60 }: GlowProps): Re
   const gradientId = useId();
   const opacity = scheme === 'dark' ? 0.26 : 0.1;
   return (
-    <View aria-hidden style={[StyleSheet.absoluteFill, styles.passive]}>
+    <View aria-hidden style={[StyleSheet.absoluteFill, styles.nonInteractive]}>
       <Svg width="100%" height="100%">
         <Defs>
           <RadialGradient id={gradientId} cx={`${centerX}%`} cy={`${centerY}%`} r={`${spread}%`}>
@@ -33,5 +33,5 @@ export function Glow({ centerX = 50, centerY = 30, spread = 60 }: GlowProps): Re
 }
 
 const styles = StyleSheet.create({
-  passive: { pointerEvents: 'none' },
+  nonInteractive: { pointerEvents: 'none' },
 });

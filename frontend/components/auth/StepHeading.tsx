@@ -5,9 +5,9 @@ import { space } from '../../theme';
 import { Text } from '../ui';
 
 /** The heading of a sign-in or onboarding step. */
-export function Intro({ title, message }: { title: string; message: string }): ReactElement {
+export function StepHeading({ title, message }: { title: string; message: string }): ReactElement {
   return (
-    <View style={styles.intro}>
+    <View style={styles.heading}>
       <Text role="heading" variant="display">
         {title}
       </Text>
@@ -17,5 +17,5 @@ export function Intro({ title, message }: { title: string; message: string }): R
 }
 
 const styles = StyleSheet.create({
-  intro: { gap: space.sm, marginTop: space.sm, marginBottom: space.md },
+  heading: { gap: space.sm, marginTop: space.sm, marginBottom: space.md },
 });
