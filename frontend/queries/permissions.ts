@@ -39,3 +39,13 @@ export async function requestPermission(name: PermissionName): Promise<Permissio
   await queryClient.invalidateQueries(permissionsQuery);
   return status;
 }
+
+/**
+ * The system prompts only once, and its settings list a permission only after that prompt.
+ * Resolves to whether the prompt was shown.
+ */
+export async function requestOrOpenSettings(name: PermissionName): Promise<boolean> {
+  const canPrompt = queryClient.getQueryData(permissionsQuery.queryKey)?.[name] === 'undetermined';
+  await (canPrompt ? requestPermission(name) : getServices().openSystemSettings());
+  return canPrompt;
+}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useSessionStore } from '../../stores/session';
 import type { Tone } from '../../theme';
+import { KIND_ICONS } from '../passes/passAppearance';
 import type { IconName } from '../ui';
 
 type HistoryEntry = Schemas['HistoryEntry'];
@@ -22,8 +23,7 @@ const RESULT_TONES: Record<Schemas['HistoryResult'], Tone> = {
 const TYPE_ICONS: Record<Schemas['HistoryType'], IconName> = {
   call: 'call-outline',
   unlock: 'lock-open-outline',
-  pass: 'qr-code-outline',
-  pin: 'keypad-outline',
+  ...KIND_ICONS,
 };
 
 export interface EntrySummary {

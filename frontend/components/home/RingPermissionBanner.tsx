@@ -2,21 +2,22 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePermissions } from '../../hooks/usePermissions';
+import { requestOrOpenSettings } from '../../queries/permissions';
 import { getServices } from '../../services/appServices';
 import { Banner } from '../ui';
 
 export function RingPermissionBanner(): ReactElement | null {
   const { t } = useTranslation(['home', 'common']);
-  const { permissions, requestPermission } = usePermissions();
-  const { openSystemSettings, pushGateway } = getServices();
+  const { permissions } = usePermissions();
+  const { pushGateway } = getServices();
   if (!permissions) return null;
 
   if (permissions.notifications !== 'granted') {
-    // The system settings list no notification switch until the app has asked once.
-    const action =
-      permissions.notifications === 'denied'
-        ? { label: t('common:actions.openSettings'), onPress: openSystemSettings }
-        : { label: t('cannotRing.allow'), onPress: () => requestPermission('notifications') };
+    const isDenied = permissions.notifications === 'denied';
+    const action = {
+      label: t(isDenied ? 'common:actions.openSettings' : 'cannotRing.allow'),
+      onPress: () => requestOrOpenSettings('notifications'),
+    };
     return (
       <Banner
         icon="notifications-off-outline"

@@ -7,6 +7,7 @@ import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useRemoveMember } from '../../queries/household';
 import { reportSuccess } from '../../services/feedback';
 import { space, useTheme } from '../../theme';
+import { KIND_ICONS } from '../passes/passAppearance';
 import { Dialog, FieldError, Icon, Row, RowGroup, Text } from '../ui';
 
 interface RemoveMemberDialogProps {
@@ -62,11 +63,7 @@ export function RemoveMemberDialog({
           <Text variant="bodyStrong">{passesTitle}</Text>
           {livePasses.map((pass) => (
             <View key={pass.id} style={styles.pass}>
-              <Icon
-                name={pass.kind === 'pin' ? 'keypad-outline' : 'qr-code-outline'}
-                size={18}
-                color={colors.accentText}
-              />
+              <Icon name={KIND_ICONS[pass.kind]} size={18} color={colors.accentText} />
               <Text style={styles.passLabel}>{pass.label}</Text>
             </View>
           ))}

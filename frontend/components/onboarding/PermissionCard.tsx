@@ -6,15 +6,10 @@ import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { PermissionName } from '../../queries/permissions';
 import type { PermissionStatus } from '../../services/push/pushGateway';
 import { space } from '../../theme';
-import { Button, Card, type IconName, IconTile, StatusPill, Text } from '../ui';
+import { Button, Card, IconTile, StatusPill, Text } from '../ui';
+import { PERMISSION_ICONS } from './permissionIcons';
 
 const MIN_INLINE_WIDTH = 360;
-
-const PERMISSION_ICONS: Record<PermissionName, IconName> = {
-  notifications: 'notifications-outline',
-  microphone: 'mic-outline',
-  location: 'navigate-outline',
-};
 
 interface PermissionCardProps {
   name: PermissionName;

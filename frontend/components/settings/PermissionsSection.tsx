@@ -2,24 +2,25 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePermissions } from '../../hooks/usePermissions';
-import { getServices } from '../../services/appServices';
+import { requestOrOpenSettings } from '../../queries/permissions';
+import { PERMISSION_ICONS } from '../onboarding/permissionIcons';
 import { Row, StatusPill } from '../ui';
 import { Section, SettingIcon } from './Section';
 
 const PERMISSIONS = [
-  { name: 'notifications', icon: 'notifications-outline', deniedTone: 'warning' },
-  { name: 'microphone', icon: 'mic-outline', deniedTone: 'warning' },
-  { name: 'location', icon: 'location-outline', deniedTone: 'neutral' },
+  { name: 'notifications', deniedTone: 'warning' },
+  { name: 'microphone', deniedTone: 'warning' },
+  { name: 'location', deniedTone: 'neutral' },
 ] as const;
 
 export function PermissionsSection(): ReactElement | null {
   const { t } = useTranslation('settings');
-  const { permissions, requestPermission } = usePermissions();
+  const { permissions } = usePermissions();
   if (!permissions) return null;
 
   return (
     <Section title={t('sections.permissions')} hint={t('permissions.hint')}>
-      {PERMISSIONS.map(({ name, icon, deniedTone }) => {
+      {PERMISSIONS.map(({ name, deniedTone }) => {
         const status = permissions[name];
         const tones = { granted: 'success', denied: deniedTone, undetermined: 'accent' } as const;
         return (
@@ -27,14 +28,9 @@ export function PermissionsSection(): ReactElement | null {
             key={name}
             title={t(`permissions.${name}.title`)}
             detail={t(`permissions.${name}.purpose`)}
-            leading={<SettingIcon icon={icon} />}
+            leading={<SettingIcon icon={PERMISSION_ICONS[name]} />}
             trailing={<StatusPill label={t(`permissions.${status}`)} tone={tones[status]} />}
-            // The system asks only once. Later changes are made in its settings.
-            onPress={() =>
-              status === 'undetermined'
-                ? requestPermission(name)
-                : getServices().openSystemSettings()
-            }
+            onPress={() => requestOrOpenSettings(name)}
           />
         );
       })}
