@@ -86,3 +86,9 @@ export function createFormatters({
     formatUnit: (name) => (isUnitNumber(name) ? t('unit', { name }) : name),
   };
 }
+
+/** Formats as "m:ss". A negative duration is "0:00". */
+export function formatDuration(totalSeconds: number): string {
+  const seconds = Math.max(totalSeconds, 0);
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+}

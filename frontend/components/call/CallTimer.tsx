@@ -1,33 +1,14 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useSecondsSince } from '../../hooks/useNow';
+import { formatDuration } from '../../services/formatters';
 import { space, useTheme, withOpacity } from '../../theme';
 import { Text } from '../ui';
 import { CallNotice } from './CallNotice';
 
 const WARNING_SECONDS = 60;
-
-/** Re-renders its caller on each whole second from `originMs`. Keep the caller a leaf. */
-function useSecondsSince(originMs: number): number {
-  const [nowMs, setNowMs] = useState(Date.now);
-  const seconds = Math.floor((nowMs - originMs) / 1_000);
-  useEffect(() => {
-    const nextSecondMs = originMs + (seconds + 1) * 1_000;
-    const timer = setTimeout(
-      // A timer can fire a millisecond early, which would leave `seconds` unchanged.
-      () => setNowMs(Math.max(Date.now(), nextSecondMs)),
-      nextSecondMs - Date.now(),
-    );
-    return () => clearTimeout(timer);
-  }, [originMs, seconds]);
-  return seconds;
-}
-
-function formatDuration(totalSeconds: number): string {
-  const seconds = Math.max(totalSeconds, 0);
-  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
-}
 
 export function CallTimer({ answeredAtMs }: { answeredAtMs: number }): ReactElement {
   const { t } = useTranslation('call');
