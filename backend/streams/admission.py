@@ -12,10 +12,12 @@ MAX_CONCURRENT_ADMISSIONS = 4
 # Without a limit, the queue would fill with attempts that their clients have abandoned.
 QUEUE_TIMEOUT_SECONDS = 2.0
 
+Subscription = tuple[Subscriber, set[str] | None]
+
 admission_semaphore = asyncio.Semaphore(MAX_CONCURRENT_ADMISSIONS)
 
 
-def load_subscription(authorization: str) -> tuple[Subscriber, set[str] | None]:
+def load_subscription(authorization: str) -> Subscription:
     subscriber = authenticate_subscriber(authorization)
     return subscriber, load_group_names([subscriber.token_hash]).get(subscriber.token_hash)
 
@@ -23,7 +25,7 @@ def load_subscription(authorization: str) -> tuple[Subscriber, set[str] | None]:
 fetch_subscription = database_sync_to_async(load_subscription, thread_sensitive=False)
 
 
-async def admit_subscriber(authorization: str) -> tuple[Subscriber, set[str] | None]:
+async def admit_subscriber(authorization: str) -> Subscription:
     """Returns the subscriber and its group names, which are None if it was just revoked."""
     try:
         async with asyncio.timeout(QUEUE_TIMEOUT_SECONDS):
@@ -32,6 +34,7 @@ async def admit_subscriber(authorization: str) -> tuple[Subscriber, set[str] | N
         message = f"The stream waited {QUEUE_TIMEOUT_SECONDS} s behind others that are connecting."
         raise ApiError(503, ErrorCode.SERVICE_UNAVAILABLE, message) from None
     try:
-        return await fetch_subscription(authorization)
+        subscription: Subscription = await fetch_subscription(authorization)
+        return subscription
     finally:
         admission_semaphore.release()

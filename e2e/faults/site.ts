@@ -1,3 +1,4 @@
+import assert from 'node:assert';
 import { appendFileSync } from 'node:fs';
 import path from 'node:path';
 
@@ -16,7 +17,7 @@ import type { Observations, Pulse } from './evidence';
 import { GATEWAY_LINK_URL, LOG_DIRECTORY, PUBLIC_URL, type FaultStack } from './stack';
 
 const PINS_PER_UNIT = 12;
-const LISTENERS_PER_PHONE = 5;
+const LISTENERS_PER_PHONE = 2;
 const HOUR_MS = 3_600_000;
 
 export interface SiteManifest extends PropertyManifest {
@@ -105,6 +106,7 @@ async function createPins(
     if (index === 0) {
       await unwrapResponse(api.POST('/api/v1/passes/{id}/revoke', { params: { path: { id } } }));
     }
+    assert(code, `Pass ${id} has no code for its creator.`);
     codes.push(code);
   }
   return codes;

@@ -6,6 +6,7 @@ from typing import Any
 from django.db.backends.postgresql import base
 from django.utils import timezone
 from psycopg import OperationalError
+from psycopg_pool import ConnectionPool
 
 from common.logs import get_request_start_time
 
@@ -23,6 +24,9 @@ def get_checkout_timeout() -> float:
 
 
 class DatabaseWrapper(base.DatabaseWrapper):
+    # None for the connections that create and drop databases.
+    pool: ConnectionPool | None
+
     def get_new_connection(self, conn_params: dict[str, Any]) -> Any:
         pool = self.pool
         if pool is None:
