@@ -7,9 +7,11 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import type { GuestArrival } from '../../queries/guestArrivals';
+import { formatDuration } from '../../services/formatters';
 import { playHaptic } from '../../services/haptics';
 import { radius, space, useTheme } from '../../theme';
 import { Button, GradientCard, IconTile, OfflineBanner, Text } from '../ui';
+import { REACTION_DELAY_MS, TapGuard } from '../ui/TapGuard';
 import { useAdmitGuest } from './useAdmitGuest';
 
 const ARRIVAL_DURATION_SECONDS = 120;
@@ -37,7 +39,7 @@ export function GuestArrivalCard({
   const { admitGuest, isPending } = useAdmitGuest(arrival, onClose);
   const title = t('arrival.title', { label: arrival.passLabel, entrance: arrival.entranceName });
   const reason = t(`arrival.reasons.${REASONS[arrival.reason] ?? 'outsideHours'}`);
-  const time = `${Math.floor(remainingSeconds / 60)}:${String(remainingSeconds % 60).padStart(2, '0')}`;
+  const time = formatDuration(remainingSeconds);
   const remainingPercent = (100 * remainingSeconds) / ARRIVAL_DURATION_SECONDS;
 
   useAnnouncement(`${title}. ${reason}`);
@@ -75,7 +77,10 @@ export function GuestArrivalCard({
           </Text>
         </View>
         <OfflineBanner message={t('arrival.offline')} />
-        <View style={[styles.actions, !isStacked && styles.horizontal]}>
+        <TapGuard
+          delayMs={REACTION_DELAY_MS}
+          style={[styles.actions, !isStacked && styles.horizontal]}
+        >
           <Button
             label={t('arrival.dismiss')}
             tone="neutral"
@@ -93,7 +98,7 @@ export function GuestArrivalCard({
             onPress={admitGuest}
             style={!isStacked && styles.fill}
           />
-        </View>
+        </TapGuard>
       </GradientCard>
     </View>
   );

@@ -1,4 +1,4 @@
-import { type ErrorCode, NetworkError } from '@lintel/api-client';
+import type { ErrorCode } from '@lintel/api-client';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
@@ -6,7 +6,7 @@ import { useIdempotencyKey } from '../../hooks/useIdempotencyKey';
 import { type GuestArrival, requestAdmission } from '../../queries/guestArrivals';
 import { queryClient } from '../../queries/queryClient';
 import { reportFailure, reportSuccess } from '../../services/feedback';
-import { getUnlockFailure } from '../../services/unlockFailure';
+import { getUnlockFailure, mapUnlockError } from '../../services/unlockFailure';
 
 interface Admission {
   admitGuest: () => void;
@@ -30,8 +30,7 @@ export function useAdmitGuest(arrival: GuestArrival, onAdmitted: () => void): Ad
   const { mutate, isPending } = useMutation({
     mutationFn: (idempotencyKey: string) => requestAdmission(arrival.id, idempotencyKey),
     onSuccess: (event) => reportResult(getUnlockFailure(event)),
-    onError: (error) =>
-      reportFailure(error instanceof NetworkError && error.isTimeout ? 'entrance_timeout' : error),
+    onError: (error) => reportFailure(mapUnlockError(error)),
     onSettled: () => {
       resetKeys();
       void queryClient.invalidateQueries({ queryKey: ['history'] });

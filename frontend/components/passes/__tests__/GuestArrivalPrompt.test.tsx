@@ -5,6 +5,7 @@ import { useOpenedMessageStore } from '../../../stores/openedMessage';
 import { buildUnlockEvent } from '../../../testing/fixtures';
 import { press, renderOnFakeServer } from '../../../testing/renderOnFakeServer';
 import { renderScreen } from '../../../testing/renderScreen';
+import { waitForTapGuard } from '../../../testing/tapGuard';
 import { GuestArrivalPrompt } from '../GuestArrivalPrompt';
 
 const TITLE = 'Birthday party is at Main gate';
@@ -21,6 +22,11 @@ async function renderWaitingGuest(guestArrivals = [arrival]) {
   return app;
 }
 
+async function pressAction(name: string) {
+  await waitForTapGuard();
+  await press('button', name);
+}
+
 test.each([
   ['a live event', { type: 'guest_arrived', arrival }],
   ['a reconnection', { type: 'ready' }],
@@ -35,7 +41,7 @@ test.each([
 
 test('tapping the notification brings back a dismissed prompt', async () => {
   await renderWaitingGuest();
-  await press('button', 'Not now');
+  await pressAction('Not now');
   expect(screen.queryByText(TITLE)).toBeNull();
 
   await act(async () => useOpenedMessageStore.setState({ path: '/' }));
@@ -43,10 +49,20 @@ test('tapping the notification brings back a dismissed prompt', async () => {
   expect(await screen.findByText(TITLE)).toBeOnTheScreen();
 });
 
-test('one tap lets the guest in', async () => {
+test('a tap just after the prompt appears admits nobody', async () => {
+  jest.useFakeTimers();
   const { listRequests } = await renderWaitingGuest();
 
   await press('button', 'Let them in');
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+
+  expect(listRequests(`POST /guest-arrivals/${arrival.id}/admit`)).toEqual([]);
+});
+
+test('one tap lets the guest in', async () => {
+  const { listRequests } = await renderWaitingGuest();
+
+  await pressAction('Let them in');
 
   expect(await screen.findByText('Opened Main gate for Birthday party')).toBeOnTheScreen();
   expect(screen.queryByText(TITLE)).toBeNull();
@@ -60,11 +76,11 @@ test('after a failed unlock, the next tap is a new request', async () => {
       [`POST /api/v1/guest-arrivals/${arrival.id}/admit`]: buildUnlockEvent({ result: 'offline' }),
     },
   });
-  await press('button', 'Let them in');
+  await pressAction('Let them in');
   await screen.findByText('This entrance is offline.');
   await screen.findByRole('button', { name: 'Let them in', disabled: false });
 
-  await press('button', 'Let them in');
+  await pressAction('Let them in');
 
   const keys = requests
     .filter(({ method }) => method === 'POST')
@@ -89,7 +105,7 @@ test('a second guest is shown once the first is dismissed', async () => {
     { ...arrival, id: 'second', passLabel: 'Plumber', reason: 'pass_expired' },
   ]);
 
-  await press('button', 'Not now');
+  await pressAction('Not now');
 
   expect(screen.getByText('Plumber is at Main gate')).toBeOnTheScreen();
   expect(screen.getByText(/Their pass has expired/)).toBeOnTheScreen();
