@@ -13,14 +13,14 @@ interface HistoryEntrySheetProps {
   entryId: string | null;
   /** The list's copy of the entry. It is shown until the server's arrives, and offline. */
   listedEntry?: Schemas['HistoryEntry'];
-  hasPassLink?: boolean;
+  showsPassLink?: boolean;
   onClose: () => void;
 }
 
 export function HistoryEntrySheet({
   entryId,
   listedEntry,
-  hasPassLink = true,
+  showsPassLink = true,
   onClose,
 }: HistoryEntrySheetProps): ReactElement {
   const { t } = useTranslation('history');
@@ -46,7 +46,7 @@ export function HistoryEntrySheet({
           return (
             <>
               <EntryDetails entry={loadedEntry} />
-              {hasPassLink && passId && (
+              {showsPassLink && passId && (
                 <Button
                   label={t(type === 'pin' ? 'detail.viewPin' : 'detail.viewPass')}
                   size="large"

@@ -13,7 +13,7 @@ interface HistoryRowProps {
   entry: Schemas['HistoryEntry'];
   onPress?: (entry: Schemas['HistoryEntry']) => void;
   /** For a list without day headings. */
-  hasDate?: boolean;
+  showsDate?: boolean;
   /** For a list that mixes properties. */
   showsPropertyName?: boolean;
 }
@@ -21,7 +21,7 @@ interface HistoryRowProps {
 export const HistoryRow = memo(function HistoryRow({
   entry,
   onPress,
-  hasDate = false,
+  showsDate = false,
   showsPropertyName = false,
 }: HistoryRowProps): ReactElement {
   const { formatTime, formatDay } = useFormatters(entry.timezone);
@@ -31,7 +31,7 @@ export const HistoryRow = memo(function HistoryRow({
   const lines = [
     `${origin} · ${actor}`,
     ...(showsPropertyName ? [entry.propertyName] : []),
-    ...(hasDate ? [formatDay(entry.at)] : []),
+    ...(showsDate ? [formatDay(entry.at)] : []),
   ];
 
   return (

@@ -35,7 +35,7 @@ export function RecentActivity({ propertyId, timeZone }: RecentActivityProps): R
           <HistoryRow
             key={entry.id}
             entry={entry}
-            hasDate={formatDay(entry.at) !== t('common:today')}
+            showsDate={formatDay(entry.at) !== t('common:today')}
             onPress={({ id }) => setEntryId(id)}
           />
         ))}

@@ -19,7 +19,7 @@ export function PassActivity({ passId }: { passId: string }): ReactElement {
       return (
         <RowGroup>
           {entries.map((entry) => (
-            <HistoryRow key={entry.id} entry={entry} hasDate onPress={setSelectedEntry} />
+            <HistoryRow key={entry.id} entry={entry} showsDate onPress={setSelectedEntry} />
           ))}
         </RowGroup>
       );
@@ -53,7 +53,7 @@ export function PassActivity({ passId }: { passId: string }): ReactElement {
       <HistoryEntrySheet
         entryId={selectedEntry?.id ?? null}
         listedEntry={selectedEntry}
-        hasPassLink={false}
+        showsPassLink={false}
         onClose={() => setSelectedEntry(undefined)}
       />
     </>
