@@ -8,7 +8,8 @@ import { startCallController } from './services/call/startCallController';
 import { startLiveEvents } from './services/liveEvents';
 import { startPushRegistration } from './services/push/startPushRegistration';
 import { startQuickActions } from './services/quickActions/startQuickActions';
-import { restoreSession, retryUnreadableSession } from './services/session';
+import { restoreSession } from './services/session';
+import { startAppearance } from './services/startAppearance';
 import { startDataSync } from './services/startDataSync';
 import { startLocalization } from './services/startLocalization';
 
@@ -22,13 +23,12 @@ export function registerApp(services: AppServices): void {
   void preventAutoHideAsync();
 
   startLocalization();
+  startAppearance();
   startLiveEvents();
   startDataSync();
   startCallController();
   startPushRegistration();
   startQuickActions();
-  // After the call controller, because only the first subscriber receives queued rings.
-  services.pushGateway.onIncomingCall(retryUnreadableSession);
   void restoreSession();
 
   registerRootComponent(App);

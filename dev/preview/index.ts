@@ -28,5 +28,8 @@ registerApp({
   sharing: createBrowserSharing(),
   DateTimePicker: BrowserDateTimePicker,
   openSystemSettings: async () => window.alert('On a phone, this opens the system settings.'),
+  setNativeColorScheme: (scheme) => {
+    document.documentElement.style.colorScheme = scheme === 'unspecified' ? '' : scheme;
+  },
   ...selectFakeServer(window.location.search),
 });

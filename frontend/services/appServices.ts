@@ -1,5 +1,6 @@
 import type { Fetch } from '@lintel/api-client';
 import type { ComponentType } from 'react';
+import type { ColorSchemeName } from 'react-native';
 
 import type { Connectivity } from './connectivity/connectivity';
 import type { DateTimePickerProps } from './dateTimePicker/dateTimePicker';
@@ -25,6 +26,7 @@ export interface AppServices {
   sharing: Sharing;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   openSystemSettings: () => Promise<void>;
+  setNativeColorScheme: (scheme: ColorSchemeName) => void;
 }
 
 let boundServices: AppServices | undefined;

@@ -1,6 +1,7 @@
 import { fetch } from 'expo/fetch';
 import Constants from 'expo-constants';
 import { openSettings } from 'expo-linking';
+import { Appearance } from 'react-native';
 
 import type { AppServices } from './appServices';
 import { createNetInfoConnectivity } from './connectivity/netInfoConnectivity';
@@ -32,5 +33,6 @@ export function createNativeServices(): Omit<AppServices, 'pushGateway'> {
     sharing: createNativeSharing(),
     DateTimePicker: NativeDateTimePicker,
     openSystemSettings: openSettings,
+    setNativeColorScheme: Appearance.setColorScheme,
   };
 }

@@ -79,6 +79,7 @@ export function installServices(options: InstallOptions = {}) {
     quickActions: createFakeQuickActions(),
     DateTimePicker: StubDateTimePicker,
     openSystemSettings: jest.fn(),
+    setNativeColorScheme: jest.fn(),
     sharing: {
       walletProvider: 'apple',
       shareText: jest.fn(async () => undefined),
