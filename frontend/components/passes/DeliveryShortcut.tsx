@@ -7,6 +7,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useGrantedEntrances } from '../../hooks/useGrantedEntrances';
 import { useIdempotencyKey } from '../../hooks/useIdempotencyKey';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import { useCreateDeliveryPass } from '../../queries/passes';
 import { reportFailure } from '../../services/feedback';
 import { playHaptic } from '../../services/haptics';
@@ -23,6 +24,7 @@ export function DeliveryShortcut({
   const { colors } = useTheme();
   const isLargeText = useIsLargeText();
   const entrances = useGrantedEntrances(membership).data ?? [];
+  const isOffline = useIsOffline();
   const creation = useCreateDeliveryPass();
   const { getKey, resetKeys } = useIdempotencyKey();
   const [isChoosing, setIsChoosing] = useState(false);
@@ -32,7 +34,8 @@ export function DeliveryShortcut({
 
   const keypadIds = entrances.filter(({ hasKeypad }) => hasKeypad).map(({ id }) => id);
   const entranceIds = keypadIds.filter((id) => chosenIds?.includes(id) ?? true);
-  if (keypadIds.length === 0) return null;
+  // Stays mounted while offline, so that a retry after a lost response has the same key.
+  if (isOffline || keypadIds.length === 0) return null;
 
   function createDeliveryPass(): void {
     if (entranceIds.length === 0) return setIsChoosing(true);

@@ -56,7 +56,7 @@ function UnitPasses({ membership }: { membership: Schemas['Membership'] }): Reac
           <View style={styles.header}>
             <OfflineBanner message={t('offline')} />
             {isLargeText && newButton}
-            {!isOffline && <DeliveryShortcut membership={membership} />}
+            <DeliveryShortcut membership={membership} />
             {Boolean(query.data?.length) && (
               <TimeZoneNote timeZone={membership.property.timezone} />
             )}

@@ -130,6 +130,24 @@ test('a double tap on the delivery PIN sends one idempotency key', async () => {
   expect(new Set(keys).size).toBe(1);
 });
 
+test('a retry after a lost connection sends the same idempotency key', async () => {
+  const { listRequests, setOnline } = await renderOnFakeServer(<PassesScreen />, {
+    faults: [{ kind: 'drop', target: 'POST /passes/delivery' }],
+  });
+  await press('button', 'Get a delivery PIN');
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  await setOnline(false);
+  await setOnline(true);
+
+  await press('button', 'Get a delivery PIN');
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+
+  const keys = listRequests('POST /passes/delivery').map(({ headers }) =>
+    headers.get('Idempotency-Key'),
+  );
+  expect(keys).toEqual([expect.any(String), keys[0]]);
+});
+
 test('a delivery PIN opens only the chosen entrances', async () => {
   const { fakeServer } = await renderOnFakeServer(<PassesScreen />);
   await press('button', 'Choose entrances for the delivery');
