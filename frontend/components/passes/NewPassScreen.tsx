@@ -1,4 +1,4 @@
-import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,6 +7,7 @@ import { useCurrentMembership } from '../../hooks/useCurrentMembership';
 import { useGrantedEntrances } from '../../hooks/useGrantedEntrances';
 import { usePassLists } from '../../hooks/usePasses';
 import { useMemberships } from '../../queries/memberships';
+import { ReturnHome } from '../navigation/ReturnHome';
 import { EmptyState, NavigationHeader, QueryState, Screen, SkeletonRows } from '../ui';
 import { PassForm } from './PassForm';
 
@@ -25,7 +26,7 @@ export function NewPassScreen(): ReactElement {
   const entrances = entrancesQuery.data ?? [];
   const header = <NavigationHeader title={t('newLabel')} leading="close" />;
 
-  if (membershipsQuery.data && !membership) return <Redirect href="/" />;
+  if (membershipsQuery.data && !membership) return <ReturnHome />;
   if (membership && entrances.some(({ hasCamera, hasKeypad }) => hasCamera || hasKeypad)) {
     return (
       <PassForm header={header} membership={membership} entrances={entrances} template={template} />
