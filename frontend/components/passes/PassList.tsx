@@ -8,8 +8,9 @@ import { FlatList, StyleSheet, View } from 'react-native';
 
 import { useNow } from '../../hooks/useNow';
 import { groupPasses, type PassSection } from '../../services/passes/passStatus';
-import { radius, space, useTheme } from '../../theme';
+import { radius, space } from '../../theme';
 import {
+  CardSegment,
   QueryState,
   SectionLabel,
   Skeleton,
@@ -49,7 +50,6 @@ function buildItems({ name, passes }: PassSection): ListItem[] {
 
 export function PassList({ query, header, emptyState }: PassListProps): ReactElement {
   const { t } = useTranslation('passes');
-  const { colors } = useTheme();
   const nowMs = useNow(millisecondsInMinute);
   const contentStyle = useScreenContentStyle({ hasTabBar: true });
   const refreshControl = useRefreshControl(query.refetch);
@@ -57,22 +57,17 @@ export function PassList({ query, header, emptyState }: PassListProps): ReactEle
   useScrollToTop(listRef);
 
   const renderItem = ({ item }: { item: ListItem }): ReactElement => (
-    <View style={(item.isFeatured || item.isLastRow) && styles.spaced}>
+    <View style={(item.isFeatured || item.isLastRow) && styles.bottomMargin}>
       {item.heading && (
-        <SectionLabel style={styles.spaced}>{t(`sections.${item.heading}`)}</SectionLabel>
+        <SectionLabel style={styles.bottomMargin}>{t(`sections.${item.heading}`)}</SectionLabel>
       )}
-      <View
-        style={
-          !item.isFeatured && [
-            styles.row,
-            { backgroundColor: colors.surface, borderColor: colors.border },
-            item.isFirstRow && styles.firstRow,
-            item.isLastRow && styles.lastRow,
-          ]
-        }
-      >
-        <PassListItem pass={item.pass} nowMs={nowMs} isFeatured={item.isFeatured} />
-      </View>
+      {item.isFeatured ? (
+        <PassListItem pass={item.pass} nowMs={nowMs} isFeatured />
+      ) : (
+        <CardSegment isFirst={item.isFirstRow} isLast={item.isLastRow}>
+          <PassListItem pass={item.pass} nowMs={nowMs} isFeatured={false} />
+        </CardSegment>
+      )}
     </View>
   );
 
@@ -85,7 +80,7 @@ export function PassList({ query, header, emptyState }: PassListProps): ReactEle
       refreshControl={refreshControl}
       contentContainerStyle={contentStyle}
       ListHeaderComponent={query.data ? header : null}
-      ListHeaderComponentStyle={styles.spaced}
+      ListHeaderComponentStyle={styles.bottomMargin}
       ListEmptyComponent={
         <QueryState
           query={query}
@@ -104,13 +99,6 @@ export function PassList({ query, header, emptyState }: PassListProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  spaced: { marginBottom: space.md },
+  bottomMargin: { marginBottom: space.md },
   skeleton: { gap: space.md },
-  row: { borderWidth: 1, borderTopWidth: 0, overflow: 'hidden' },
-  firstRow: {
-    borderTopWidth: 1,
-    borderTopLeftRadius: radius.card,
-    borderTopRightRadius: radius.card,
-  },
-  lastRow: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
 });

@@ -1,6 +1,6 @@
 import type { Schemas } from '@lintel/api-client';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsNarrow } from '../../hooks/useIsNarrow';
@@ -22,7 +22,12 @@ interface PassListItemProps {
   isFeatured: boolean;
 }
 
-export function PassListItem({ pass, nowMs, isFeatured }: PassListItemProps): ReactElement {
+// Memoized, because formatting a date in a time zone takes milliseconds without a JIT.
+export const PassListItem = memo(function PassListItem({
+  pass,
+  nowMs,
+  isFeatured,
+}: PassListItemProps): ReactElement {
   const context = usePassText(pass.timezone);
   const { t } = context;
   const isNarrow = useIsNarrow();
@@ -72,7 +77,7 @@ export function PassListItem({ pass, nowMs, isFeatured }: PassListItemProps): Re
       </GradientCard>
     </PressableScale>
   );
-}
+});
 
 const styles = StyleSheet.create({
   footer: {

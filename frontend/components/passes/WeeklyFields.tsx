@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { getDefaultPreset } from '../../services/passes/passWindow';
 import { isOvernight } from '../../services/passes/weeklyWindow';
 import { space } from '../../theme';
-import { DateTimeRow, FieldError, SwitchRow, Text } from '../ui';
+import { FieldError, SwitchRow, Text, TimeOfDayRow } from '../ui';
 import type { PassFields } from './usePassForm';
 import { WeekdayPicker } from './WeekdayPicker';
 
@@ -31,14 +31,11 @@ export function WeeklyFields({ fields, timeZone }: WeeklyFieldsProps): ReactElem
     updateValues({ weekly: { ...weekly, ...changes } });
   }
 
-  // The picker edits an instant. A day in UTC has every time of day, unlike one with a clock change.
   const renderTimeRow = (name: 'startTime' | 'endTime', title: string): ReactElement => (
-    <DateTimeRow
+    <TimeOfDayRow
       title={title}
-      mode="time"
-      timeZone="UTC"
-      value={new Date(`2000-01-01T${weekly[name]}:00Z`)}
-      onChange={(date) => updateWeekly({ [name]: date.toISOString().slice(11, 16) })}
+      value={weekly[name]}
+      onChange={(time) => updateWeekly({ [name]: time })}
     />
   );
 
