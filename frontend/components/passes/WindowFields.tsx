@@ -28,7 +28,7 @@ export function WindowFields({ fields, timeZone }: WindowFieldsProps): ReactElem
   const { t } = useTranslation('passes');
   const { values, updateValues, getError } = fields;
   const nowMs = useNow(millisecondsInMinute);
-  const window = getFormWindow(values, nowMs, timeZone);
+  const passWindow = getFormWindow(values, nowMs, timeZone);
   const error = getError('customWindow');
 
   function setWindow(customWindow: PassWindow): void {
@@ -44,7 +44,7 @@ export function WindowFields({ fields, timeZone }: WindowFieldsProps): ReactElem
             key={preset}
             label={t(`form.presets.${preset}`)}
             isSelected={values.preset === preset}
-            onPress={() => updateValues({ preset, customWindow: window })}
+            onPress={() => updateValues({ preset, customWindow: passWindow })}
           />
         ))}
       </ChipGroup>
@@ -53,21 +53,21 @@ export function WindowFields({ fields, timeZone }: WindowFieldsProps): ReactElem
           title={t('form.starts')}
           mode="datetime"
           timeZone={timeZone}
-          value={new Date(window.startMs)}
-          minimumDate={new Date(Math.min(nowMs, window.startMs))}
+          value={new Date(passWindow.startMs)}
+          minimumDate={new Date(Math.min(nowMs, passWindow.startMs))}
           maximumDate={new Date(nowMs + MAX_LEAD_TIME_MS)}
           onChange={(date) =>
-            setWindow(moveWindowStart(window, truncateToMinute(date.getTime()), timeZone))
+            setWindow(moveWindowStart(passWindow, truncateToMinute(date.getTime()), timeZone))
           }
         />
         <DateTimeRow
           title={t('form.ends')}
           mode="datetime"
           timeZone={timeZone}
-          value={new Date(window.endMs)}
-          minimumDate={new Date(window.startMs)}
-          maximumDate={new Date(window.startMs + MAX_DURATION_MS)}
-          onChange={(date) => setWindow({ ...window, endMs: truncateToMinute(date.getTime()) })}
+          value={new Date(passWindow.endMs)}
+          minimumDate={new Date(passWindow.startMs)}
+          maximumDate={new Date(passWindow.startMs + MAX_DURATION_MS)}
+          onChange={(date) => setWindow({ ...passWindow, endMs: truncateToMinute(date.getTime()) })}
         />
       </RowGroup>
       {error && <FieldError message={error} />}

@@ -33,7 +33,11 @@ function isValidUseLimit(text: string): boolean {
 // Each message is a key of `validation` in the passes namespace.
 const fieldsSchema = v.object({
   kind: v.picklist(['pass', 'pin']),
-  label: v.pipe(v.string(), v.check((label) => countLabelCharacters(label) > 0, 'labelRequired'), v.check((label) => countLabelCharacters(label) <= MAX_LABEL_LENGTH, 'labelTooLong')),
+  label: v.pipe(
+    v.string(),
+    v.check((label) => countLabelCharacters(label) > 0, 'labelRequired'),
+    v.check((label) => countLabelCharacters(label) <= MAX_LABEL_LENGTH, 'labelTooLong'),
+  ),
   /** Keeps entrances that `kind` does not support, so that switching `kind` loses no choice. */
   entranceIds: v.array(v.string()),
   preset: v.picklist(['hour', 'today', 'week', 'month', 'quarter', 'custom']),
@@ -63,9 +67,9 @@ function findWeeklyIssue(values: PassFormValues, nowMs: number, timeZone: string
   if (!isWeekly) return null;
   if (weekly.days.length === 0) return 'dayRequired';
   if (weekly.startTime === weekly.endTime) return 'equalTimes';
-  const window = getFormWindow(values, nowMs, timeZone);
-  if (findWindowIssue(window, nowMs)) return null;
-  const remainingWindow = { ...window, startMs: Math.max(window.startMs, nowMs) };
+  const passWindow = getFormWindow(values, nowMs, timeZone);
+  if (findWindowIssue(passWindow, nowMs)) return null;
+  const remainingWindow = { ...passWindow, startMs: Math.max(passWindow.startMs, nowMs) };
   return findOpeningTime(remainingWindow, weekly, timeZone) === null ? 'noOccurrence' : null;
 }
 
@@ -73,20 +77,30 @@ export function createPassFormSchema({
   entrances,
   timeZone,
 }: PassFormContext): v.GenericSchema<PassFormValues> {
-  return v.pipe(fieldsSchema, v.rawCheck(({ dataset, addIssue }) => {
-    if (!dataset.typed) return;
-    const values = dataset.value;
-    const nowMs = Date.now();
-    const issues = {
-      entranceIds: listUsableEntranceIds(values, entrances).length > 0 ? null : 'entranceRequired',
-      customWindow: findWindowIssue(getFormWindow(values, nowMs, timeZone), nowMs),
-      weekly: findWeeklyIssue(values, nowMs, timeZone),
-    };
-    for (const [key, message] of Object.entries(issues)) {
-      const field = { type: 'unknown', origin: 'value', input: values, key, value: null } as const;
-      if (message) addIssue({ message, path: [field] });
-    }
-  }));
+  return v.pipe(
+    fieldsSchema,
+    v.rawCheck(({ dataset, addIssue }) => {
+      if (!dataset.typed) return;
+      const values = dataset.value;
+      const nowMs = Date.now();
+      const issues = {
+        entranceIds:
+          listUsableEntranceIds(values, entrances).length > 0 ? null : 'entranceRequired',
+        customWindow: findWindowIssue(getFormWindow(values, nowMs, timeZone), nowMs),
+        weekly: findWeeklyIssue(values, nowMs, timeZone),
+      };
+      for (const [key, message] of Object.entries(issues)) {
+        const field = {
+          type: 'unknown',
+          origin: 'value',
+          input: values,
+          key,
+          value: null,
+        } as const;
+        if (message) addIssue({ message, path: [field] });
+      }
+    }),
+  );
 }
 
 /** With `template`, the form repeats that pass from now on. */

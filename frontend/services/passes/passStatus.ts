@@ -36,8 +36,8 @@ export function advancePass(pass: Pass, nowMs: number): Pass {
 export function findNextOpening(pass: Pass, nowMs: number): number | null {
   if (!pass.weekly || !isLiveStatus(pass.status)) return null;
   const startMs = Math.max(nowMs, Date.parse(pass.validFrom));
-  const window = { startMs, endMs: Date.parse(pass.validTo) };
-  const opensAtMs = findOpeningTime(window, pass.weekly, pass.timezone);
+  const passWindow = { startMs, endMs: Date.parse(pass.validTo) };
+  const opensAtMs = findOpeningTime(passWindow, pass.weekly, pass.timezone);
   return opensAtMs !== null && opensAtMs > nowMs ? opensAtMs : null;
 }
 

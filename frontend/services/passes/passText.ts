@@ -82,13 +82,13 @@ export function buildShareMessage(pass: ShareablePass, context: TextContext): st
   const { t, formatters } = context;
   const { formatDateTime, formatUnit, timeZoneLabel } = formatters;
   const location = { property: pass.propertyName, unit: formatUnit(pass.unitName) };
-  const window = `${formatDateTime(pass.validFrom)} – ${formatDateTime(pass.validTo)}`;
+  const windowText = `${formatDateTime(pass.validFrom)} – ${formatDateTime(pass.validTo)}`;
   const lines = [
     pass.kind === 'pin'
       ? t('message.pin', { ...location, code: pass.code })
       : t('message.pass', location),
     t('message.where', { entrances: pass.entranceNames.join(', ') }),
-    t('message.when', { window: timeZoneLabel ? `${window} (${timeZoneLabel})` : window }),
+    t('message.when', { window: timeZoneLabel ? `${windowText} (${timeZoneLabel})` : windowText }),
     pass.weekly && formatWeeklyWindow(pass.weekly, context),
     pass.isDelivery && t('delivery.rule'),
     pass.guestUrl,

@@ -52,10 +52,15 @@ export function getDefaultPreset(nowMs: number, timeZone: string): WindowPreset 
 }
 
 /** A start at or after the end moves the end too: to the end of that day, or by the duration. */
-export function moveWindowStart(window: PassWindow, startMs: number, timeZone: string): PassWindow {
-  if (startMs < window.endMs) return { startMs, endMs: window.endMs };
-  const durationMs = window.endMs - window.startMs;
-  const isRestOfDay = durationMs <= 0 || window.endMs === getEndOfDay(window.startMs, timeZone);
+export function moveWindowStart(
+  passWindow: PassWindow,
+  startMs: number,
+  timeZone: string,
+): PassWindow {
+  if (startMs < passWindow.endMs) return { startMs, endMs: passWindow.endMs };
+  const durationMs = passWindow.endMs - passWindow.startMs;
+  const isRestOfDay =
+    durationMs <= 0 || passWindow.endMs === getEndOfDay(passWindow.startMs, timeZone);
   return { startMs, endMs: isRestOfDay ? getEndOfDay(startMs, timeZone) : startMs + durationMs };
 }
 

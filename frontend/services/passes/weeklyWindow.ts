@@ -13,13 +13,13 @@ export function isOvernight({ startTime, endTime }: WeeklyWindow): boolean {
   return endTime < startTime;
 }
 
-/** Returns the first instant of `window` that is inside `weekly`, or null if there is none. */
+/** Returns the first instant of `passWindow` that is inside `weekly`, or null if there is none. */
 export function findOpeningTime(
-  window: PassWindow,
+  passWindow: PassWindow,
   weekly: WeeklyWindow,
   timeZone: string,
 ): number | null {
-  const start = new TZDate(window.startMs, timeZone);
+  const start = new TZDate(passWindow.startMs, timeZone);
 
   function getInstant(dayOffset: number, timeOfDay: string): number {
     const [hours = 0, minutes = 0] = timeOfDay.split(':').map(Number);
@@ -38,8 +38,9 @@ export function findOpeningTime(
     const isoWeekday = (start.getDay() + dayOffset + 7) % 7 || 7;
     if (!weekly.days.includes(isoWeekday)) continue;
     const endOffset = isOvernight(weekly) ? dayOffset + 1 : dayOffset;
-    const opensAtMs = Math.max(getInstant(dayOffset, weekly.startTime), window.startMs);
-    if (opensAtMs < Math.min(getInstant(endOffset, weekly.endTime), window.endMs)) return opensAtMs;
+    const opensAtMs = Math.max(getInstant(dayOffset, weekly.startTime), passWindow.startMs);
+    if (opensAtMs < Math.min(getInstant(endOffset, weekly.endTime), passWindow.endMs))
+      return opensAtMs;
   }
   return null;
 }

@@ -61,10 +61,10 @@ describe('windows', () => {
     const presets = fc.constantFrom('hour', 'today', 'week', 'month', 'quarter');
     fc.assert(
       fc.property(presets, instants, timeZones, (preset, nowMs, timeZone) => {
-        const window = resolvePreset(preset, nowMs, timeZone);
+        const passWindow = resolvePreset(preset, nowMs, timeZone);
 
-        expect(findWindowIssue(window, nowMs)).toBeNull();
-        expect(window.startMs).toBeLessThanOrEqual(nowMs);
+        expect(findWindowIssue(passWindow, nowMs)).toBeNull();
+        expect(passWindow.startMs).toBeLessThanOrEqual(nowMs);
       }),
     );
   });
@@ -98,9 +98,9 @@ describe('windows', () => {
     ['endInPast', -2, 0],
     ['startTooLate', 367, 368],
   ])('%s is reported for days %i to %i', (expectedIssue, startDay, endDay) => {
-    const window = { startMs: startDay * DAY_MS, endMs: endDay * DAY_MS };
+    const passWindow = { startMs: startDay * DAY_MS, endMs: endDay * DAY_MS };
 
-    expect(findWindowIssue(window, 0)).toBe(expectedIssue);
+    expect(findWindowIssue(passWindow, 0)).toBe(expectedIssue);
   });
 
   test('the default preset lasts at least an hour', () => {
@@ -128,9 +128,9 @@ describe('windows', () => {
   });
 
   test('moving a window that ends at midnight to Saturday evening ends it that night', () => {
-    const window = resolvePreset('today', Date.parse('2027-01-10T09:41-05:00'), NEW_YORK);
+    const passWindow = resolvePreset('today', Date.parse('2027-01-10T09:41-05:00'), NEW_YORK);
 
-    const { endMs } = moveWindowStart(window, Date.parse('2027-01-16T18:00-05:00'), NEW_YORK);
+    const { endMs } = moveWindowStart(passWindow, Date.parse('2027-01-16T18:00-05:00'), NEW_YORK);
 
     expect(endMs).toBe(Date.parse('2027-01-17T00:00-05:00'));
   });
@@ -158,8 +158,8 @@ describe('weekly windows', () => {
   test('a closed pass next opens at its start time on one of its days', () => {
     fc.assert(
       fc.property(weeklyWindows, instants, timeZones, (weekly, nowMs, timeZone) => {
-        const window = { startMs: nowMs, endMs: nowMs + 8 * DAY_MS };
-        const opensAtMs = findOpeningTime(window, weekly, timeZone);
+        const passWindow = { startMs: nowMs, endMs: nowMs + 8 * DAY_MS };
+        const opensAtMs = findOpeningTime(passWindow, weekly, timeZone);
         fc.pre(opensAtMs !== nowMs);
 
         const { time, isoWeekday } = readClock(opensAtMs!, timeZone);
