@@ -17,7 +17,7 @@ const TONE_ICONS: Partial<Record<Tone, IconName>> = {
 interface ChecklistProps {
   permissions: Permissions;
   isDndEnabled: boolean;
-  status: RingTestStatus;
+  testStatus: RingTestStatus;
 }
 
 function CheckRow(props: {
@@ -35,9 +35,9 @@ function CheckRow(props: {
   );
 }
 
-export function Checklist({ permissions, isDndEnabled, status }: ChecklistProps): ReactElement {
+export function Checklist({ permissions, isDndEnabled, testStatus }: ChecklistProps): ReactElement {
   const { t } = useTranslation('ringTest');
-  const blocker = status.type === 'blocked' ? status.blocker : '';
+  const blocker = testStatus.type === 'blocked' ? testStatus.blocker : '';
   const isDndActive = isDndEnabled || blocker === 'do_not_disturb_schedule';
 
   function describeSwitch(isOn: boolean, isExpectedOn: boolean): { label: string; tone: Tone } {
@@ -46,7 +46,7 @@ export function Checklist({ permissions, isDndEnabled, status }: ChecklistProps)
   }
 
   function describeDelivery(): { label: string; tone: Tone } {
-    if (status.type === 'rang') return { label: t('checks.working'), tone: 'success' };
+    if (testStatus.type === 'rang') return { label: t('checks.working'), tone: 'success' };
     return DELIVERY_BLOCKERS.includes(blocker)
       ? { label: t('checks.notWorking'), tone: 'warning' }
       : { label: t('checks.notTested'), tone: 'neutral' };

@@ -32,19 +32,19 @@ interface Content {
   delay?: string;
 }
 
-function useContent(status: RingTestStatus): Content {
+function useContent(testStatus: RingTestStatus): Content {
   const { t, i18n } = useTranslation('ringTest');
-  if (status.type === 'blocked') {
+  if (testStatus.type === 'blocked') {
     return {
-      icon: BLOCKER_ICONS[status.blocker],
+      icon: BLOCKER_ICONS[testStatus.blocker],
       tone: 'warning',
-      title: t(`blockers.${status.blocker}.title`),
-      message: t(`blockers.${status.blocker}.message`),
+      title: t(`blockers.${testStatus.blocker}.title`),
+      message: t(`blockers.${testStatus.blocker}.message`),
     };
   }
-  if (status.type === 'rang') {
-    const isSlow = status.delayMs > SLOW_DELAY_MS;
-    const seconds = (Math.max(status.delayMs, 100) / 1000).toLocaleString(i18n.language, {
+  if (testStatus.type === 'rang') {
+    const isSlow = testStatus.delayMs > SLOW_DELAY_MS;
+    const seconds = (Math.max(testStatus.delayMs, 100) / 1000).toLocaleString(i18n.language, {
       minimumFractionDigits: 1,
       maximumFractionDigits: 1,
     });
@@ -57,16 +57,18 @@ function useContent(status: RingTestStatus): Content {
     };
   }
   return {
-    icon: status.type === 'idle' ? 'notifications-outline' : 'radio-outline',
+    icon: testStatus.type === 'idle' ? 'notifications-outline' : 'radio-outline',
     tone: 'accent',
-    title: t(`${status.type}.title`),
-    message: t(`${status.type}.message`),
+    title: t(`${testStatus.type}.title`),
+    message: t(`${testStatus.type}.message`),
   };
 }
 
-export function ResultCard({ status }: { status: RingTestStatus }): ReactElement {
-  const { icon, tone, title, message, delay } = useContent(status);
-  useAnnouncement(status.type === 'idle' ? undefined : [title, delay].filter(Boolean).join(', '));
+export function ResultCard({ testStatus }: { testStatus: RingTestStatus }): ReactElement {
+  const { icon, tone, title, message, delay } = useContent(testStatus);
+  useAnnouncement(
+    testStatus.type === 'idle' ? undefined : [title, delay].filter(Boolean).join(', '),
+  );
 
   return (
     <GradientCard style={styles.card}>

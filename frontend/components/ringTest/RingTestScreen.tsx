@@ -43,7 +43,7 @@ function RingTest({ membership }: { membership: Schemas['Membership'] }): ReactE
   // Turning Do Not Disturb off updates the membership before the request has finished.
   const isDndEnabled =
     membership.dnd.enabled || (blockerFix.isPending && blockerFix.variables === 'do_not_disturb');
-  const status: RingTestStatus = ringTest.isPending
+  const testStatus: RingTestStatus = ringTest.isPending
     ? { type: 'running' }
     : getStatus(ringTest.data, isDndEnabled);
 
@@ -59,9 +59,12 @@ function RingTest({ membership }: { membership: Schemas['Membership'] }): ReactE
   }
 
   const action =
-    status.type === 'blocked'
-      ? { label: t(`blockers.${status.blocker}.action`), onPress: () => fixBlocker(status.blocker) }
-      : { label: t(status.type === 'rang' ? 'startAgain' : 'start'), onPress: startTest };
+    testStatus.type === 'blocked'
+      ? {
+          label: t(`blockers.${testStatus.blocker}.action`),
+          onPress: () => fixBlocker(testStatus.blocker),
+        }
+      : { label: t(testStatus.type === 'rang' ? 'startAgain' : 'start'), onPress: startTest };
 
   return (
     <Screen
@@ -80,10 +83,10 @@ function RingTest({ membership }: { membership: Schemas['Membership'] }): ReactE
       {error && !isOffline && (
         <Banner tone="danger" icon="alert-circle-outline" title={getErrorMessage(error)} />
       )}
-      <ResultCard status={status} />
+      <ResultCard testStatus={testStatus} />
       <SectionLabel>{t('checks.heading')}</SectionLabel>
       {permissions ? (
-        <Checklist permissions={permissions} isDndEnabled={isDndEnabled} status={status} />
+        <Checklist permissions={permissions} isDndEnabled={isDndEnabled} testStatus={testStatus} />
       ) : (
         <SkeletonRows rowCount={3} />
       )}
