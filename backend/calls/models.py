@@ -71,6 +71,9 @@ class Call(UuidModel):
     deadline = models.DateTimeField()
     snapshot = models.FileField(upload_to="snapshots/%Y/%m/%d", blank=True)
 
+    # Set only by history.selectors.list_entries_with_details.
+    reply_list: list["CallReply"]
+
     class Meta:
         indexes = [
             models.Index(fields=["tenancy", "-started_at", "-id"], name="call_tenancy_history"),

@@ -32,7 +32,8 @@ def list_entries_with_details() -> QuerySet[HistoryEntry]:
         "property",
         "entrance",
         Prefetch("tenancy", Tenancy.objects.select_related("unit")),
-        Prefetch("call", calls.prefetch_related("replies")),
+        # Without `to_attr`, Django builds a queryset for each call.
+        Prefetch("call", calls.prefetch_related(Prefetch("replies", to_attr="reply_list"))),
         Prefetch("unlock_event", unlock_events),
     )
 
@@ -45,13 +46,23 @@ def list_tenancy_ids(user: User, property_id: UUID | None = None) -> list[UUID]:
 
 
 def list_sort_keys(
-    rows: QuerySet[Any], cursor: Cursor | None, id_field: str = "id"
+    rows: QuerySet[Any], cursor: Cursor | None, page_size: int, id_field: str = "id"
 ) -> QuerySet[Any, tuple[datetime, UUID]]:
     """Returns the first keys after `cursor`: one more than a page, to show that another follows."""
     if cursor:
         has_lower_id = Q(**{f"{id_field}__lt": cursor.id})
         rows = rows.filter(Q(at__lt=cursor.at) | has_lower_id, at__lte=cursor.at)
-    return rows.order_by("-at", f"-{id_field}").values_list("at", id_field)[: PAGE_SIZE + 1]
+    return rows.order_by("-at", f"-{id_field}").values_list("at", id_field)[: page_size + 1]
+
+
+def load_page(
+    keys: list[tuple[datetime, UUID]], page_size: int
+) -> tuple[list[HistoryEntry], Cursor | None]:
+    """Returns the entries of the newest `page_size` keys, and the cursor of the next page."""
+    page_keys = sorted(keys, reverse=True)[:page_size]
+    entries = list_entries_with_details().filter(id__in=[entry_id for _, entry_id in page_keys])
+    next_cursor = Cursor(*page_keys[-1]) if len(keys) > page_size else None
+    return list(entries.order_by("-at", "-id")), next_cursor
 
 
 def list_pass_keys(
@@ -63,7 +74,7 @@ def list_pass_keys(
         guest_pass__kind__in=origins,
         unlock_event__isnull=False,
     )
-    return list(list_sort_keys(uses, cursor, "unlock_event"))
+    return list(list_sort_keys(uses, cursor, PAGE_SIZE, "unlock_event"))
 
 
 def filter_by_origin(origin: str) -> QuerySet[Any]:
@@ -80,7 +91,7 @@ def list_tenancy_keys(
     `IN (...)` on either column would sort every row that matches, and so would the view.
     """
     first_branch, *other_branches = [
-        list_sort_keys(filter_by_origin(origin).filter(tenancy=tenancy_id), cursor)
+        list_sort_keys(filter_by_origin(origin).filter(tenancy=tenancy_id), cursor, PAGE_SIZE)
         for tenancy_id, origin in product(tenancy_ids, origins)
     ]
     if not other_branches:
@@ -105,7 +116,4 @@ def get_history_page(
         keys = list_pass_keys(pass_id, tenancy_ids, origins, cursor)
     else:
         keys = list_tenancy_keys(tenancy_ids, origins, cursor)
-    page_keys = keys[:PAGE_SIZE]
-    entries = list_entries_with_details().filter(id__in=[entry_id for _, entry_id in page_keys])
-    next_cursor = Cursor(*page_keys[-1]) if len(keys) > PAGE_SIZE else None
-    return list(entries.order_by("-at", "-id")), next_cursor
+    return load_page(keys, PAGE_SIZE)

@@ -65,7 +65,7 @@ def describe_entry(entry: HistoryEntry) -> dict[str, Any]:
         "pass_label": guest_pass and guest_pass.label,
         "snapshot_url": build_snapshot_url(call) if call and call.snapshot else None,
         "duration_seconds": get_duration_seconds(call),
-        "replies": call.replies.all() if call else [],
+        "replies": call.reply_list if call else [],
         "visitor_message": getattr(call, "visitor_message", None),
     }
 

@@ -63,7 +63,11 @@ def update_unit_requirement(entrance: Entrance) -> bool:
     if list_active_keypad_alerts().filter(property=property_id).exists():
         return True
     failure_count = list_recent_failures(property_id).filter(window_ends_at=None).count()
-    allowance = calculate_allowance(count_live_pins(Pass.objects.filter(property=property_id)))
+    pins = Pass.objects.filter(property=property_id, kind=PassKind.PIN)
+    # An index gives this upper bound of the live PINs. The exact count reads each PIN's uses.
+    if failure_count < calculate_allowance(pins.filter(valid_to__gt=timezone.now()).count()):
+        return False
+    allowance = calculate_allowance(count_live_pins(pins))
     # An allowance of 0 always requires the unit, which is no reason for an alert.
     if failure_count >= max(1, allowance):
         start_alert(entrance, failure_count)

@@ -3,7 +3,7 @@
 import environ
 
 REST_FRAMEWORK = {
-    "DEFAULT_RENDERER_CLASSES": ["djangorestframework_camel_case.render.CamelCaseJSONRenderer"],
+    "DEFAULT_RENDERER_CLASSES": ["common.parsers.JsonRenderer"],
     "DEFAULT_PARSER_CLASSES": ["common.parsers.JsonParser"],
     "DEFAULT_CONTENT_NEGOTIATION_CLASS": "common.parsers.JsonNegotiation",
     "DEFAULT_AUTHENTICATION_CLASSES": [],

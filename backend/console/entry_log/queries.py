@@ -2,15 +2,13 @@
 
 from dataclasses import dataclass
 from datetime import date, datetime, time, timedelta
-from typing import Any
-from uuid import UUID
 
 from django.db.models import F, Q, QuerySet
 
 from calls.models import Call, CallStatus
 from entrances.models import Entrance, UnlockEvent, UnlockResult
 from history.models import ORIGINS_BY_TYPE, HistoryEntry, HistoryResult, HistoryType
-from history.selectors import Cursor, list_entries_with_details
+from history.selectors import Cursor, list_sort_keys, load_page
 from properties.models import Property, Unit
 
 CALL_CONDITIONS_BY_RESULT: dict[str, Q] = {
@@ -64,21 +62,10 @@ class EntryFilter:
         return events
 
 
-def list_sort_keys(
-    rows: QuerySet[Any], cursor: Cursor | None, limit: int
-) -> list[tuple[datetime, UUID]]:
-    if cursor:
-        rows = rows.filter(Q(at__lt=cursor.at) | Q(id__lt=cursor.id), at__lte=cursor.at)
-    return list(rows.order_by("-at", "-id").values_list("at", "id")[:limit])
-
-
 def get_entry_page(
     entry_filter: EntryFilter, page_size: int, cursor: Cursor | None = None
 ) -> tuple[list[HistoryEntry], Cursor | None]:
     """Filters the two tables behind the view, which lacks the result and a call's unit."""
     tables = [entry_filter.list_calls(), entry_filter.list_unlock_events()]
-    keys = [key for rows in tables for key in list_sort_keys(rows, cursor, page_size + 1)]
-    page_keys = sorted(keys, reverse=True)[:page_size]
-    entries = list_entries_with_details().filter(id__in=[id for _, id in page_keys])
-    next_cursor = Cursor(*page_keys[-1]) if len(keys) > page_size else None
-    return list(entries.order_by("-at", "-id")), next_cursor
+    keys = [key for rows in tables for key in list_sort_keys(rows, cursor, page_size)]
+    return load_page(keys, page_size)
