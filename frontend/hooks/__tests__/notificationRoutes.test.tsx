@@ -1,6 +1,6 @@
 import { router, Stack } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
-import { act, renderRouter, screen } from 'expo-router/testing-library';
+import { act, renderRouter } from 'expo-router/testing-library';
 
 import CallRoute from '../../app/call';
 import { useOpenedMessageStore } from '../../stores/openedMessage';
@@ -31,11 +31,11 @@ test.each([
   ['/', '/call', '/'],
 ])('from %s, a notification for %s opens %s in the existing tabs', (from, path, expectedPath) => {
   useSessionStore.setState({ status: 'signedIn' });
-  renderRouter(ROUTES);
+  const app = renderRouter(ROUTES);
   act(() => router.navigate(from));
 
   act(() => useOpenedMessageStore.setState({ path }));
 
-  expect(screen.getPathnameWithParams()).toBe(expectedPath);
+  expect(app.getPathnameWithParams()).toBe(expectedPath);
   expect(router.canDismiss()).toBe(false);
 });
