@@ -14,10 +14,13 @@ CELERY_WORKER_ENABLE_REMOTE_CONTROL = False
 CELERY_TASK_PUBLISH_RETRY_POLICY = {"max_retries": 1, "interval_start": 0}
 CELERY_BROKER_TRANSPORT_OPTIONS = {"socket_connect_timeout": 2, "socket_timeout": 15}
 
-# Pushes have their own queue, so that no mail or job delays a ring.
+# Pushes and the short 5-second jobs have their own queue, so that no mail delays or expires them.
 CELERY_TASK_ROUTES = {
     "calls.tasks.send_ring_pushes": {"queue": "push"},
     "push.tasks.deliver_pushes": {"queue": "push"},
+    "calls.tasks.finalize_overdue_calls": {"queue": "push"},
+    "entrances.tasks.finalize_overdue_unlocks": {"queue": "push"},
+    "entrances.tasks.announce_offline_entrances": {"queue": "push"},
 }
 
 _INTERVAL_SECONDS_BY_TASK = {
