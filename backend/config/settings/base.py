@@ -90,6 +90,8 @@ DATABASES["default"]["ENGINE"] = "common.postgresql"
 DATABASES["default"].setdefault("OPTIONS", {}).update(
     connect_timeout=2,
     tcp_user_timeout=4000,
+    # JIT compilation takes hundreds of milliseconds for plans that then run in a few.
+    options="-c jit=off",
     pool={
         "min_size": 1,
         "max_size": env.int("DATABASE_POOL_SIZE", default=10),
