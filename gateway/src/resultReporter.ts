@@ -17,7 +17,7 @@ function isPermanentFailure(error: unknown): boolean {
 }
 
 export function createResultReporter(api: ApiClient, logger: Logger): ResultReporter {
-  const retries = new Map<string, { timer: NodeJS.Timeout; send: () => Promise<void> }>();
+  const retries = new Map<string, { timer: NodeJS.Timeout; resendReport: () => Promise<void> }>();
   let isStopped = false;
 
   async function sendReport(
@@ -41,13 +41,16 @@ export function createResultReporter(api: ApiClient, logger: Logger): ResultRepo
         return;
       }
       if (failureCount === 0) logger.warn(fields, 'Result report failed and will be repeated');
-      const send = (): Promise<void> => sendReport(commandId, result, failureCount + 1);
-      retries.set(commandId, { send, timer: setTimeout(send, getBackoffDelayMs(failureCount)) });
+      const resendReport = (): Promise<void> => sendReport(commandId, result, failureCount + 1);
+      retries.set(commandId, {
+        resendReport,
+        timer: setTimeout(resendReport, getBackoffDelayMs(failureCount)),
+      });
     }
   }
 
   async function flushReports(): Promise<void> {
-    await Promise.all([...retries.values()].map(({ send }) => send()));
+    await Promise.all([...retries.values()].map(({ resendReport }) => resendReport()));
   }
 
   return {
