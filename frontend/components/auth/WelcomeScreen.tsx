@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useRequestCode } from '../../queries/auth';
 import { space } from '../../theme';
 import { Button, Glow, Logo, Screen, Text } from '../ui';
@@ -16,6 +17,7 @@ export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation('auth');
   const getErrorMessage = useErrorMessage();
   const { email: invitedEmail = '' } = useLocalSearchParams<{ email?: string }>();
+  const isLargeText = useIsLargeText();
   const requestCode = useRequestCode();
   const { control, getValues, handleSubmit } = useForm({
     resolver: valibotResolver(emailFormSchema),
@@ -57,11 +59,16 @@ export function WelcomeScreen(): ReactElement {
       }
     >
       <View style={styles.hero}>
-        <Logo size={128} />
+        <Logo size={isLargeText ? 72 : 128} />
         <Text role="heading" variant="display" style={styles.wordmark}>
           Lintel
         </Text>
-        <Text color="textSecondary" align="center" style={styles.tagline}>
+        <Text
+          color="textSecondary"
+          align="center"
+          maxFontSizeMultiplier={1.4}
+          style={styles.tagline}
+        >
           {t('welcome.tagline')}
         </Text>
       </View>

@@ -60,10 +60,10 @@ export function IncomingScreen({
             {`${call.propertyName} · ${formatUnit(call.unitName)}`}
           </Text>
         </View>
+        {notices}
         <View style={styles.picture}>
           <IncomingPicture call={call} snapshot={snapshot} />
         </View>
-        {notices}
       </ScrollView>
       {!call.isTest && (
         <Button

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useHasRoomForIcon } from '../../hooks/useIsLargeText';
 import { radius, space, type Tone, useTheme } from '../../theme';
 import { Button, type ButtonAction } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -22,9 +23,10 @@ export function Banner({
   action,
 }: BannerProps): ReactElement {
   const { foreground, background } = useTheme().tones[tone];
+  const hasRoomForIcon = useHasRoomForIcon();
   return (
     <View aria-live="polite" style={[styles.banner, { backgroundColor: background }]}>
-      <Icon name={icon} color={foreground} />
+      {hasRoomForIcon && <Icon name={icon} color={foreground} />}
       <View style={styles.content}>
         <Text variant="detailStrong" style={{ color: foreground }}>
           {title}

@@ -27,7 +27,7 @@ export function Skeleton({
   const { colors } = useTheme();
   return (
     <Animated.View
-      style={[{ width, height, borderRadius, backgroundColor: colors.surfaceRaised }, PULSE]}
+      style={[{ width, height, borderRadius, backgroundColor: colors.border }, PULSE]}
     />
   );
 }

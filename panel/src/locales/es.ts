@@ -76,7 +76,7 @@ export default {
     },
     unavailable: {
       title: 'No disponible',
-      message: '{{unit}} no puede recibir llamadas ahora.',
+      message: '{{unit}}: nadie puede atender llamadas ahora.',
     },
     ended: {
       title: 'Llamada finalizada',

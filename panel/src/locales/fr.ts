@@ -77,7 +77,7 @@ export default {
     },
     unavailable: {
       title: 'Indisponible',
-      message: '{{unit}} ne peut pas recevoir d’appels pour le moment.',
+      message: '{{unit}} : personne n’est joignable pour le moment.',
     },
     ended: {
       title: 'Appel terminé',
