@@ -34,18 +34,26 @@ def annotate_grant(memberships: QuerySet[Membership], entrance: Entrance) -> Que
     return memberships.annotate(**{"is_granted": Exists(grants)})
 
 
-def select_unlock_membership(
+def find_granted_tenancy_id(
     user: User, entrance: Entrance, membership_id: UUID | None
-) -> Membership:
-    """Returns the user's membership at the entrance's property, with `is_granted` set."""
-    memberships = user.memberships.active().filter(tenancy__unit__property=entrance.property_id)
+) -> UUID | None:
+    """Returns the tenancy of the user's oldest membership that may open `entrance` now."""
+    grants = AccessGrant.objects.effective().filter(entrance=entrance, membership__user=user)
+    if membership_id:
+        grants = grants.filter(membership=membership_id)
+    tenancy_ids = grants.values_list("membership__tenancy", flat=True)
+    return tenancy_ids.order_by("membership__created_at").first()
+
+
+def get_tenancy_id(user: User, property_id: UUID, membership_id: UUID | None) -> UUID:
+    """Raises Http404 unless the user has an active membership at the property."""
+    memberships = user.memberships.active().filter(tenancy__unit__property=property_id)
     if membership_id:
         memberships = memberships.filter(id=membership_id)
-    annotated = annotate_grant(memberships, entrance)
-    membership = annotated.order_by("-is_granted", "created_at").first()
+    membership = memberships.order_by("created_at").first()
     if membership is None:
         raise Http404
-    return membership
+    return membership.tenancy_id
 
 
 @transaction.atomic

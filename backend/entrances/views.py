@@ -9,7 +9,7 @@ from accounts.authentication import PhoneView
 from common.errors import ErrorCode
 from common.views import IDEMPOTENCY_KEY_PARAMETER
 from entrances import serializers
-from entrances.grants import list_granted_entrances, select_unlock_membership
+from entrances.grants import find_granted_tenancy_id, get_tenancy_id, list_granted_entrances
 from entrances.models import Entrance, UnlockSource
 from entrances.unlocks import unlock_for_user
 
@@ -36,13 +36,16 @@ class UnlockView(PhoneView):
         """Responds within 8 s. The result is `ok` only after the gateway reported the pulse."""
         membership_id = self.parse_body(serializers.UnlockSerializer).get("membership_id")
         entrance = get_object_or_404(Entrance, id=id)
-        membership = select_unlock_membership(self.user, entrance, membership_id)
+        granted_tenancy_id = find_granted_tenancy_id(self.user, entrance, membership_id)
+        tenancy_id = granted_tenancy_id or get_tenancy_id(
+            self.user, entrance.property_id, membership_id
+        )
         event = unlock_for_user(
             entrance=entrance,
-            tenancy_id=membership.tenancy_id,
+            tenancy_id=tenancy_id,
             user_id=self.user.id,
             source=UnlockSource.APP,
-            denial_code=None if membership.is_granted else ErrorCode.NOT_GRANTED,
+            denial_code=None if granted_tenancy_id else ErrorCode.NOT_GRANTED,
             idempotency_key=self.get_idempotency_key(self.user.id),
         )
         return Response(serializers.UnlockEventSerializer(event).data)
