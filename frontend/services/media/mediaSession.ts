@@ -59,7 +59,7 @@ export class MediaSession {
   connect(room: string): void {
     if (this.room !== null) return;
     this.room = room;
-    void this.negotiate(room);
+    void this.negotiateConnection(room);
   }
 
   /** Marks the call as won by this phone, which is what permits the microphone. */
@@ -76,10 +76,10 @@ export class MediaSession {
       const { engine } = this.options;
       // Never prompt here: the prompt cannot appear over the lock screen.
       const isGranted = (await engine.getMicrophonePermission()) === 'granted';
-      if (!isGranted) this.update({ microphone: 'denied' });
+      if (!isGranted) this.updateState({ microphone: 'denied' });
       else if (!this.isClosed) this.attachMicrophone(await engine.openMicrophone());
     } catch {
-      this.update({ microphone: 'unavailable' });
+      this.updateState({ microphone: 'unavailable' });
     } finally {
       this.isOpeningMicrophone = false;
     }
@@ -87,7 +87,7 @@ export class MediaSession {
 
   setMuted(isMuted: boolean): void {
     if (this.microphone) this.microphone.track.enabled = !isMuted;
-    this.update({ isMuted });
+    this.updateState({ isMuted });
   }
 
   receiveSignal(signal: IncomingSignal): void {
@@ -108,10 +108,10 @@ export class MediaSession {
     this.microphone = microphone;
     microphone.track.enabled = !this.state.isMuted;
     this.link?.sendTrack(microphone.track);
-    this.update({ microphone: 'open' });
+    this.updateState({ microphone: 'open' });
   }
 
-  private async negotiate(room: string): Promise<void> {
+  private async negotiateConnection(room: string): Promise<void> {
     const { signaling } = this.options;
     // The delay doubles, so that a round trip above ANSWER_TIMEOUT_MS still completes.
     const delayMs = Math.min(ANSWER_TIMEOUT_MS * 2 ** this.attemptCount, MAX_RETRY_DELAY_MS);
@@ -143,7 +143,7 @@ export class MediaSession {
         this.isAwaitingAnswer = false;
         this.scheduleRetry(room, ICE_TIMEOUT_MS);
       },
-      onVideoTrack: (videoTrack) => this.update({ videoTrack }),
+      onVideoTrack: (videoTrack) => this.updateState({ videoTrack }),
       onError: () => this.handleInterruption(room, retryDelayMs),
       onStateChange: (connectionState) => {
         if (connectionState === 'connected') this.handleConnected();
@@ -159,7 +159,7 @@ export class MediaSession {
   private closeLink(): void {
     this.isAwaitingAnswer = false;
     if (!this.link) return;
-    this.update({ videoTrack: null });
+    this.updateState({ videoTrack: null });
     this.link.close();
     this.link = null;
   }
@@ -168,12 +168,12 @@ export class MediaSession {
     clearTimeout(this.retryTimer);
     clearTimeout(this.failureTimer);
     this.attemptCount = 0;
-    this.update({ status: 'connected' });
+    this.updateState({ status: 'connected' });
   }
 
   private handleInterruption(room: string, retryDelayMs: number): void {
     if (this.state.status === 'connected') {
-      this.update({ status: 'reconnecting' });
+      this.updateState({ status: 'reconnecting' });
       if (this.hasWon) this.startFailureTimer();
     }
     this.scheduleRetry(room, retryDelayMs);
@@ -181,15 +181,19 @@ export class MediaSession {
 
   private scheduleRetry(room: string, delayMs: number): void {
     clearTimeout(this.retryTimer);
-    if (!this.isClosed) this.retryTimer = setTimeout(() => void this.negotiate(room), delayMs);
+    if (!this.isClosed)
+      this.retryTimer = setTimeout(() => void this.negotiateConnection(room), delayMs);
   }
 
   private startFailureTimer(): void {
     clearTimeout(this.failureTimer);
-    this.failureTimer = setTimeout(() => this.update({ status: 'failed' }), FAILURE_TIMEOUT_MS);
+    this.failureTimer = setTimeout(
+      () => this.updateState({ status: 'failed' }),
+      FAILURE_TIMEOUT_MS,
+    );
   }
 
-  private update(changes: Partial<MediaState>): void {
+  private updateState(changes: Partial<MediaState>): void {
     this.state = { ...this.state, ...changes };
     if (!this.isClosed) this.options.onChange(this.state);
   }
