@@ -6,3 +6,4 @@ export { type EventStream, type EventStreamOptions, openEventStream } from './ev
 export type { paths } from './schema';
 export type { ConnectionOptions, ErrorCode, Fetch, Schemas, StreamEvent } from './types';
 export { isUnitNumber } from './units';
+export { getUnlockFailure } from './unlockFailure';

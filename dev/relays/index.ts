@@ -5,7 +5,7 @@ import {
   startFakeRelayServer,
 } from './fakeRelayServer';
 
-export type { FakePulse, FakeRelay, FakeRelayOptions, RelayFault } from './fakeRelayServer';
+export type { FakeRelay, RelayFault } from './fakeRelayServer';
 
 /** A Shelly Gen2 device with switches 0 to 3. */
 const shelly: FakeDevice = {

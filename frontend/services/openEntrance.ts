@@ -1,4 +1,4 @@
-import { NetworkError, unwrapResponse } from '@lintel/api-client';
+import { getUnlockFailure, NetworkError, unwrapResponse } from '@lintel/api-client';
 import { randomUUID } from 'expo-crypto';
 
 import { queryClient } from '../queries/queryClient';
@@ -9,7 +9,7 @@ import { getApi } from './api';
 import type { EntranceAccess } from './entranceAccess';
 import { reportFailure } from './feedback';
 import { playHaptic } from './haptics';
-import { getUnlockFailure, mapUnlockError } from './unlockFailure';
+import { mapUnlockError } from './unlockError';
 
 /** Returns the failure, or null when the entrance opened. */
 async function requestUnlock({ entrance, membership }: EntranceAccess): Promise<unknown> {

@@ -7,7 +7,7 @@ import { Agent } from 'undici';
 /** Above the heartbeat interval, so that a claim never waits for a TLS handshake. */
 const KEEP_ALIVE_TIMEOUT_MS = 30_000;
 
-export function getPublicKeyPin(certificate: Buffer): string {
+function getPublicKeyPin(certificate: Buffer): string {
   const publicKey = new X509Certificate(certificate).publicKey;
   return createHash('sha256')
     .update(publicKey.export({ type: 'spki', format: 'der' }))

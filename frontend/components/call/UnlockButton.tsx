@@ -1,3 +1,4 @@
+import { getUnlockFailure } from '@lintel/api-client';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +9,7 @@ import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { postUnlock } from '../../services/call/callApi';
 import type { LiveCall } from '../../services/call/callTypes';
 import { playHaptic } from '../../services/haptics';
-import { getUnlockFailure, mapUnlockError } from '../../services/unlockFailure';
+import { mapUnlockError } from '../../services/unlockError';
 import { OPENED_DURATION_MS } from '../../stores/unlocks';
 import { space } from '../../theme';
 import { Button } from '../ui';

@@ -1,4 +1,4 @@
-import type { ErrorCode } from '@lintel/api-client';
+import { getUnlockFailure, type ErrorCode } from '@lintel/api-client';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
@@ -6,7 +6,7 @@ import { useIdempotencyKey } from '../../hooks/useIdempotencyKey';
 import { type GuestArrival, requestAdmission } from '../../queries/guestArrivals';
 import { queryClient } from '../../queries/queryClient';
 import { reportFailure, reportSuccess } from '../../services/feedback';
-import { getUnlockFailure, mapUnlockError } from '../../services/unlockFailure';
+import { mapUnlockError } from '../../services/unlockError';
 
 interface Admission {
   admitGuest: () => void;

@@ -1,4 +1,4 @@
-import { type ApiClient, type Schemas, unwrapResponse } from '@lintel/api-client';
+import { type ApiClient, getUnlockFailure, type Schemas, unwrapResponse } from '@lintel/api-client';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { type FailureCode, getFailureCode } from './errors';
@@ -26,12 +26,6 @@ export interface EntryController {
   reset: () => void;
 }
 
-const DEFAULT_REASONS = {
-  denied: 'not_granted',
-  offline: 'entrance_offline',
-  timeout: 'entrance_timeout',
-} as const;
-
 export function createEntryController(api: ApiClient, onOpened: () => void): EntryController {
   const store = createStore<EntryState>(() => ({ phase: 'idle' }));
 
@@ -43,9 +37,9 @@ export function createEntryController(api: ApiClient, onOpened: () => void): Ent
       const { result, messageKey, ...details } = await unwrapResponse(
         api.POST('/api/v1/panel/entries', { params, body }),
       );
-      if (result === 'ok') return null;
-      if (messageKey === 'pin_unit_required') return { phase: 'needsUnit', code };
-      const reason = messageKey ?? DEFAULT_REASONS[result];
+      const reason = getUnlockFailure({ result, messageKey });
+      if (reason === null) return null;
+      if (reason === 'pin_unit_required') return { phase: 'needsUnit', code };
       return { phase: 'refused', refusal: { ...details, kind, reason } };
     } catch (error) {
       // A QR code from elsewhere can hold characters that the server refuses.

@@ -18,7 +18,7 @@ export function CallOutcomeScreen({ state }: CallOutcomeScreenProps): ReactNode 
   const { calls, showScreen } = usePanel();
   const [isWritingMessage, setIsWritingMessage] = useState(false);
   const unit = formatUnit(t, state.unit.name);
-  const callAgain = (): void => void calls.startCall(state.unit);
+  const restartCall = (): void => void calls.startCall(state.unit);
   const doneButton = <Button label={t('actions.done')} onClick={() => showScreen('home')} />;
 
   if (state.phase === 'failed') {
@@ -30,7 +30,7 @@ export function CallOutcomeScreen({ state }: CallOutcomeScreenProps): ReactNode 
         message={formatFailure(t, state.failure)}
         actions={
           <>
-            <Button label={t('actions.retry')} variant="solid" onClick={callAgain} />
+            <Button label={t('actions.retry')} variant="solid" onClick={restartCall} />
             {doneButton}
           </>
         }
@@ -62,7 +62,7 @@ export function CallOutcomeScreen({ state }: CallOutcomeScreenProps): ReactNode 
               onClick={() => setIsWritingMessage(true)}
             />
           )}
-          {outcome !== 'unavailable' && <Button label={t('call.again')} onClick={callAgain} />}
+          {outcome !== 'unavailable' && <Button label={t('call.again')} onClick={restartCall} />}
           {doneButton}
         </>
       }
