@@ -37,7 +37,7 @@ const DOCS_IMAGES: DocsImage[] = [
     fileName: 'console.png',
     surface: 'console',
     screenNames: ['overview'],
-    variant: { width: 1440, height: 900, colorScheme: 'dark' },
+    variant: { width: 1440, height: 800, colorScheme: 'dark' },
   },
 ];
 

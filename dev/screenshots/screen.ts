@@ -25,8 +25,8 @@ export interface Screen {
 }
 
 export const test = base.extend<{ openScreen(screen: Screen): Promise<Page> }>({
-  openScreen: ({ createContext, createSite, createPhone, openPhone, openPanel }, use) =>
-    use(async ({ open, steps }) => {
+  openScreen: ({ createContext, createSite, createPhone, openPhone, openPanel }, provide) =>
+    provide(async ({ open, steps }) => {
       const page = await open({ createContext, createSite, createPhone, openPhone, openPanel });
       for (const step of steps) {
         await (typeof step === 'function' ? step(page) : pressControl(page, step));

@@ -16,6 +16,7 @@ interface HistoryRowProps {
   showsDate?: boolean;
   /** For a list that mixes properties. */
   showsPropertyName?: boolean;
+  testID?: string;
 }
 
 export const HistoryRow = memo(function HistoryRow({
@@ -23,6 +24,7 @@ export const HistoryRow = memo(function HistoryRow({
   onPress,
   showsDate = false,
   showsPropertyName = false,
+  testID = 'history-row',
 }: HistoryRowProps): ReactElement {
   const { formatTime, formatDay } = useFormatters(entry.timezone);
   const { icon, origin, actor, result } = useEntrySummary(entry);
@@ -40,7 +42,7 @@ export const HistoryRow = memo(function HistoryRow({
       detail={lines.join('\n')}
       accessibilityLabel={[entry.entranceName, ...lines, result.label, time].join(', ')}
       onPress={onPress && (() => onPress(entry))}
-      testID="history-row"
+      testID={testID}
       leading={
         // The tile stays visible while the snapshot loads, and when it cannot.
         <View aria-hidden>

@@ -35,6 +35,7 @@ export function RecentActivity({ propertyId, timeZone }: RecentActivityProps): R
           <HistoryRow
             key={entry.id}
             entry={entry}
+            testID="recent-row"
             showsDate={formatDay(entry.at) !== t('common:today')}
             onPress={({ id }) => setEntryId(id)}
           />

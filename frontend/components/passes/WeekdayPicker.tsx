@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { playHaptic } from '../../services/haptics';
 import { formatWeekday } from '../../services/passes/passText';
 import { ISO_WEEKDAYS } from '../../services/passes/weeklyWindow';
@@ -10,8 +11,9 @@ import { radius, space, TOUCH_TARGET, useTheme } from '../../theme';
 import { PressableScale, Text } from '../ui';
 import { toggleItem } from './ChipGroup';
 
-// Seven days share one row, also on a small phone.
-const MAX_FONT_SCALE = 1.4;
+// Seven touch targets, with their hit slop, fill one row of a window this wide.
+const MIN_WIDTH_FOR_ONE_ROW = 375;
+const MAX_FONT_SCALE = 1.6;
 
 interface WeekdayPickerProps {
   days: number[];
@@ -22,6 +24,7 @@ export function WeekdayPicker({ days, onChange }: WeekdayPickerProps): ReactElem
   const { t } = useTranslation('passes');
   const { colors } = useTheme();
   const formatters = useFormatters();
+  const hasTwoRows = useIsLargeText(MIN_WIDTH_FOR_ONE_ROW);
 
   return (
     <View role="group" aria-label={t('form.days')} style={styles.days}>
@@ -40,6 +43,7 @@ export function WeekdayPicker({ days, onChange }: WeekdayPickerProps): ReactElem
             }}
             style={[
               styles.day,
+              hasTwoRows ? styles.quarterWidth : styles.equalWidth,
               isSelected
                 ? { backgroundColor: colors.accent, borderColor: colors.accent }
                 : { borderColor: colors.border },
@@ -61,9 +65,16 @@ export function WeekdayPicker({ days, onChange }: WeekdayPickerProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  days: { flexDirection: 'row', gap: space.xs, paddingHorizontal: 14, paddingBottom: space.xs },
+  days: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: space.xs,
+    paddingHorizontal: 14,
+    paddingBottom: space.xs,
+  },
+  equalWidth: { flex: 1 },
+  quarterWidth: { width: '23.5%' },
   day: {
-    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: TOUCH_TARGET,

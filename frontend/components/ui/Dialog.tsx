@@ -52,24 +52,24 @@ export function Dialog({
           </Text>
           {message && <Text color="textSecondary">{message}</Text>}
           {children}
+          <View style={styles.actions}>
+            <Button
+              label={confirmLabel}
+              onPress={onConfirm}
+              variant="solid"
+              size="large"
+              tone={isDestructive ? 'danger' : 'accent'}
+              isLoading={isLoading}
+            />
+            <Button
+              label={cancelLabel ?? t('actions.cancel')}
+              onPress={onCancel}
+              size="large"
+              tone="neutral"
+              isDisabled={isLoading}
+            />
+          </View>
         </ScrollView>
-        <View style={styles.actions}>
-          <Button
-            label={confirmLabel}
-            onPress={onConfirm}
-            variant="solid"
-            size="large"
-            tone={isDestructive ? 'danger' : 'accent'}
-            isLoading={isLoading}
-          />
-          <Button
-            label={cancelLabel ?? t('actions.cancel')}
-            onPress={onCancel}
-            size="large"
-            tone="neutral"
-            isDisabled={isLoading}
-          />
-        </View>
       </Card>
     </ModalFrame>
   );
@@ -77,6 +77,6 @@ export function Dialog({
 
 const styles = StyleSheet.create({
   dialog: { flexShrink: 1, margin: SCREEN_GUTTER, borderRadius: radius.hero, padding: 0 },
-  content: { gap: space.md, padding: space.xxl, paddingBottom: space.sm },
-  actions: { gap: space.sm, padding: space.xxl, paddingTop: space.md },
+  content: { gap: space.md, padding: space.xxl },
+  actions: { gap: space.sm, marginTop: space.sm },
 });

@@ -88,7 +88,7 @@ export default {
     noEntrances: {
       title: 'Ninguna entrada admite pases',
       message:
-        'Los pases necesitan una entrada con cámara o teclado. Pide acceso a la administración.',
+        'Los pases necesitan una entrada con cámara o teclado. Pide acceso al administrador.',
     },
   },
   validation: {

@@ -178,9 +178,9 @@ export default {
   arrival: {
     title: '{{label}} attend : {{entrance}}',
     reasons: {
-      early: 'Son pass n’est pas encore valide.',
+      early: 'Son pass n’est pas encore valable.',
       late: 'Son pass a expiré.',
-      outsideHours: 'Son pass n’est pas valide à cette heure.',
+      outsideHours: 'Son pass n’est pas valable à cette heure.',
     },
     remaining: 'Encore {{time}} pour lui ouvrir',
     admit: 'Faire entrer',

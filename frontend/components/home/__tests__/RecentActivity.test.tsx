@@ -6,7 +6,7 @@ import { HomeScreen } from '../HomeScreen';
 test('lists the three newest entries of the selected property', async () => {
   await renderOnFakeServer(<HomeScreen />, { scenario: 'two-properties' });
 
-  const rows = await screen.findAllByTestId('history-row');
+  const rows = await screen.findAllByTestId('recent-row');
 
   expect(rows.map((row) => row.props.accessibilityLabel)).toEqual([
     expect.stringContaining('Answered'),
