@@ -54,11 +54,19 @@ async function checkJobs(
   const { id } = await waitForCheck('a call starts', () =>
     unwrapResponse(api.POST('/api/v1/panel/calls', { body })).catch(ignoreRequestError),
   );
+  const { mails } = stack.mailSink;
+  const mailCount = mails.length;
+  const { email } = selectItem(stack.manifest.phones, mailCount * 2);
+  await waitForCheck('a sign-in code is requested', async () => {
+    const request = api.POST('/api/v1/auth/code', { body: { email } });
+    return (await request.catch(ignoreRequestError))?.response.ok;
+  });
+  await waitForCheck('the worker sends mail', () => mails.length > mailCount);
   await waitForCheck('the push worker rings', () =>
     stack.pushLog.accepted.some(({ payload }) => payload.callId === id),
   );
   await expireCall(stack.databaseUrl, id);
-  await waitForCheck('beat and the worker end an overdue call', async () => {
+  await waitForCheck('the periodic job ends an overdue call', async () => {
     const { calls } = await readRows(stack.databaseUrl);
     return calls.some((call) => call.id === id && call.status === 'missed');
   });

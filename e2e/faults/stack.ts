@@ -12,7 +12,7 @@ import {
   type Substitutions,
 } from '../../dev/stack/deployFiles';
 import { startProxy } from '../../dev/stack/edgeServers';
-import { startMailSink } from '../../dev/stack/mailSink';
+import { startMailSink, type MailSink } from '../../dev/stack/mailSink';
 import { assertPortsFree, LOOPBACK_HOST, readPortSetting } from '../../dev/stack/network';
 import { getStateDirectory, resolveFromRoot } from '../../dev/stack/paths';
 import { Supervisor } from '../../dev/stack/processes';
@@ -48,6 +48,7 @@ export interface FaultStack extends DataServers {
   jobProcesses: RestartableProcess[];
   gatewayLink: TcpProxy;
   certificate: Certificate;
+  mailSink: MailSink;
   pushLog: PushLog;
   manifest: SiteManifest;
 }
@@ -131,5 +132,5 @@ export async function startFaultStack(
   const gatewayLink = services.add(await new TcpProxy([PORTS.https]).listen(PORTS.gatewayLink));
 
   const processes = { ...dataServers, firstApi, secondApi, jobProcesses };
-  return { ...processes, gatewayLink, certificate, pushLog: pushServers.log, manifest };
+  return { ...processes, gatewayLink, certificate, mailSink, pushLog: pushServers.log, manifest };
 }
