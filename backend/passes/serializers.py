@@ -69,7 +69,8 @@ class PassSerializer(serializers.Serializer[Any]):
     kind = serializers.ChoiceField(PassKind.choices)
     code = serializers.CharField(
         allow_null=True,
-        help_text="The six digits, or the text of the QR code. Like the URLs, it is null except for the creator and for a holder who may open all of the entrances.",
+        help_text="The six digits, or the text of the QR code. Like the URLs, it is null "
+        "except for the creator and for a holder who may open all of the entrances.",
     )
     entrance_ids = serializers.SerializerMethodField()
     entrance_names = serializers.SerializerMethodField()

@@ -133,8 +133,10 @@ test('a manager takes a building from an empty database to an open door and a mo
       }),
     );
   });
+  const { code, guestUrl } = pass;
+  if (!code || !guestUrl) throw new Error('The creator received no code or guestUrl.');
   expect(pass.status).toBe('active');
-  await expect(await page.request.get(pass.guestUrl)).toBeOK();
+  await expect(await page.request.get(guestUrl)).toBeOK();
 
   await test.step('after move-out, the unlock and the PIN are refused', async () => {
     await manager.moveOut('4B');
@@ -143,7 +145,7 @@ test('a manager takes a building from an empty database to an open door and a mo
     const { response } = await api.POST('/api/v1/entrances/{id}/unlock', { params, body: {} });
     expect(response.status).toBe(404);
     await panel.page.reload();
-    await panel.enterPin(pass.code);
+    await panel.enterPin(code);
     await expect(panel.getText('This pass is no longer valid')).toBeVisible();
     expect(shelly.pulses).toHaveLength(1);
   });
@@ -166,13 +168,13 @@ test('a manager takes a building from an empty database to an open door and a mo
 
   await test.step('no log contains a credential', async () => {
     const logs = await readServerLogs(stack);
-    const guestToken = String(new URL(pass.guestUrl).pathname.split('/')[2]);
+    const guestToken = String(new URL(guestUrl).pathname.split('/')[2]);
     const signInCode = await mailbox.waitForSignInCode(residentEmail);
     expect(logs).toContain('"resource":"/p"');
     for (const secret of [sessionToken, deviceToken, guestToken, managerPassword]) {
       expect(logs).not.toContain(secret);
     }
     // Timestamps and IDs contain six-digit runs too.
-    expect(logs).not.toMatch(new RegExp(`(?<![\\w.-])(${signInCode}|${pass.code})(?![\\w-])`));
+    expect(logs).not.toMatch(new RegExp(`(?<![\\w.-])(${signInCode}|${code})(?![\\w-])`));
   });
 });

@@ -20,12 +20,10 @@ export function createPulseCoordinator({ driver, holdMs }: Relay): RequestPulse 
     if (lastPulse && performance.now() < lastPulse.holdEndMs) return lastPulse.result;
     if (!hasTimeLeft()) return { outcome: 'expired' };
 
-    const pulseResult = await driver
-      .pulse(hasTimeLeft)
-      .catch((error: unknown): PulseResult => ({
-        outcome: 'unknown',
-        detail: describeError(error),
-      }));
+    const pulseResult = await driver.pulse(hasTimeLeft).catch((error: unknown): PulseResult => ({
+      outcome: 'unknown',
+      detail: describeError(error),
+    }));
     if (pulseResult.outcome === 'relay_error' || pulseResult.outcome === 'expired') {
       return pulseResult;
     }

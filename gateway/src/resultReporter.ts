@@ -17,7 +17,10 @@ function isPermanentFailure(error: unknown): boolean {
 }
 
 export function createResultReporter(api: ApiClient, logger: Logger): ResultReporter {
-  const retries = new Map<string, { timer: NodeJS.Timeout; resendReport: () => Promise<void> }>();
+  const retries = new Map<
+    string,
+    { timer: ReturnType<typeof setTimeout>; resendReport: () => Promise<void> }
+  >();
   let isStopped = false;
 
   async function sendReport(
