@@ -3,7 +3,7 @@ import { tokens } from '@lintel/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
+import QRCode from 'react-qr-code';
 
 import { isLiveStatus } from '../../services/passes/passStatus';
 import { formatPin } from '../../services/passes/passText';
@@ -53,8 +53,9 @@ export function PassCode({ pass }: { pass: Schemas['Pass'] }): ReactElement {
           <QRCode
             value={code}
             size={QR_SIZE}
-            color={tokens.qr.foreground}
-            backgroundColor={tokens.qr.background}
+            level="M"
+            fgColor={tokens.qr.foreground}
+            bgColor={tokens.qr.background}
           />
         </View>
       )}
