@@ -6,7 +6,7 @@ from functools import cache
 from uuid import UUID
 
 from django.conf import settings
-from django.db import IntegrityError, connection
+from django.db import IntegrityError, OperationalError, connection
 from django.utils import timezone
 from redis import Redis, RedisError
 
@@ -122,7 +122,13 @@ def unlock_for_user(
         if repeated_event is None:
             raise
         event = repeated_event
-    return wait_for_unlock(event)
+    try:
+        return wait_for_unlock(event)
+    except OperationalError as error:
+        # No report arrived and no connection was free in time. The periodic job updates the row.
+        logger.error("Cannot store the timeout of unlock %s: %r", event.id, error)
+        event.result = UnlockResult.TIMEOUT
+        return event
 
 
 def announce_door_opened(event: UnlockEvent) -> None:

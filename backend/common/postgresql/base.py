@@ -12,7 +12,7 @@ from common.logs import get_request_start_time
 
 # A client gives up 9 s after it sent its request.
 RESPONSE_TIMEOUT = timedelta(seconds=8)
-MIN_CHECKOUT_TIMEOUT_SECONDS = 0.5
+MIN_CHECKOUT_TIMEOUT_SECONDS = 0.25
 MAX_CHECKOUT_TIMEOUT_SECONDS = 3.0
 
 

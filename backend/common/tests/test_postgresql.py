@@ -46,7 +46,7 @@ def test_pool_abandons_reconnect_instead_of_backing_off(database, tmp_path):
     assert has_abandoned.wait(timeout=10)
 
 
-@pytest.mark.parametrize(("elapsed_seconds", "expected_timeout"), [(0, 3), (6, 2), (8, 0.5)])
+@pytest.mark.parametrize(("elapsed_seconds", "expected_timeout"), [(0, 3), (6, 2), (8, 0.25)])
 def test_checkout_ends_before_client_timeout(time_machine, elapsed_seconds, expected_timeout):
     time_machine.move_to(timezone.now(), tick=False)
     token = request_start_time.set(timezone.now() - timedelta(seconds=elapsed_seconds))

@@ -1,6 +1,7 @@
 from uuid import uuid4
 
 import pytest
+from django.db import OperationalError
 
 from entrances.grants import replace_grants
 from entrances.models import Entrance, UnlockEvent
@@ -124,3 +125,12 @@ def test_simultaneous_grant_edits_do_not_merge(building, holder):
     run_simultaneously([lambda e=e: replace_grants(holder.membership, [e.id]) for e in entrances])
 
     assert holder.membership.grants.count() == 1
+
+
+def test_unlock_times_out_without_database(holder, door, short_unlock_timeout, monkeypatch):
+    def raise_database_error(_):
+        raise OperationalError
+
+    monkeypatch.setattr("entrances.unlocks.time_out_command", raise_database_error)
+
+    assert get_outcome(unlock(holder, door)) == ("timeout", "entrance_timeout")
