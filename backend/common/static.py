@@ -15,7 +15,7 @@ class StaticFilesMiddleware(WhiteNoiseMiddleware):
             self.add_files(settings.PANEL_DIST_DIR, prefix="panel/")
 
     @staticmethod
-    def serve(static_file: Any, request: HttpRequest) -> HttpResponse:
+    def serve(static_file: Any, request: HttpRequest) -> HttpResponse:  # type: ignore[override]
         """Under ASGI, Django buffers WhiteNoise's synchronous stream anyway, with a warning."""
         response = static_file.get_response(request.method, request.META)
         content = b""

@@ -27,13 +27,14 @@ class Cursor:
 
 def list_entries_with_details() -> QuerySet[HistoryEntry]:
     calls = Call.objects.select_related("unit", "answered_by", "visitor_message")
+    # Without `to_attr`, Django builds a queryset for each call.
+    calls = calls.prefetch_related(Prefetch("replies", to_attr="reply_list"))  # type: ignore[no-redef]
     unlock_events = UnlockEvent.objects.select_related("user", "pass_use__guest_pass")
     return HistoryEntry.objects.prefetch_related(
         "property",
         "entrance",
         Prefetch("tenancy", Tenancy.objects.select_related("unit")),
-        # Without `to_attr`, Django builds a queryset for each call.
-        Prefetch("call", calls.prefetch_related(Prefetch("replies", to_attr="reply_list"))),
+        Prefetch("call", calls),
         Prefetch("unlock_event", unlock_events),
     )
 
