@@ -1,3 +1,7 @@
+import gc
+from importlib import import_module
+
+from django.conf import settings
 from django.core.asgi import get_asgi_application
 
 # Django must load its apps before the imports below import models.
@@ -21,3 +25,7 @@ async def route_request(scope: Scope, receive: Receive, send: Send) -> None:
 
 
 application = limit_body_size(route_request)
+
+# A full garbage collection would otherwise scan every loaded module while requests wait.
+import_module(settings.ROOT_URLCONF)
+gc.freeze()

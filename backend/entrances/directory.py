@@ -4,8 +4,9 @@ from collections import defaultdict
 from dataclasses import dataclass
 from uuid import UUID
 
-from django.db.models import Case, Q, When
+from django.db.models import Case, OuterRef, Q, Subquery, When
 
+from accounts.models import User
 from properties.models import Membership, Unit
 
 MAX_DIRECTORY_RESULTS = 50
@@ -20,23 +21,24 @@ class DirectoryUnit:
 
 def search_directory(property_id: UUID, search: str) -> list[DirectoryUnit]:
     """Matches unit names and the names of members who opted in. An exact unit match is first."""
-    listed_members = (
-        Membership.objects.active()
-        .filter(tenancy__unit__property=property_id, show_name_on_panel=True)
-        .exclude(user__display_name="")
+    listed_members = Membership.objects.active().filter(
+        tenancy__unit__property=property_id, show_name_on_panel=True
     )
     matches = Unit.objects.filter(property=property_id).order_by("name")
     if search:
-        named_members = listed_members.filter(user__display_name__unaccent__icontains=search)
+        # With a join here, PostgreSQL starts from the names of every account on the server.
+        name = Subquery(User.objects.filter(id=OuterRef("user")).values("display_name"))
+        named_members = listed_members.alias(name=name).filter(name__unaccent__icontains=search)
         matches = matches.filter(
             Q(name__unaccent__icontains=search) | Q(id__in=named_members.values("tenancy__unit"))
         ).order_by(Case(When(name__iexact=search, then=0), default=1), "name")
     units = list(matches[:MAX_DIRECTORY_RESULTS])
 
     names_by_unit_id = defaultdict(list)
-    members = listed_members.filter(tenancy__unit__in=units).order_by("created_at")
-    for unit_id, name in members.values_list("tenancy__unit", "user__display_name"):
-        names_by_unit_id[unit_id].append(name)
+    members = listed_members.filter(tenancy__unit__in=units).exclude(user__display_name="")
+    rows = members.order_by("created_at").values_list("tenancy__unit", "user__display_name")
+    for unit_id, display_name in rows:
+        names_by_unit_id[unit_id].append(display_name)
     return [DirectoryUnit(unit.id, unit.name, names_by_unit_id[unit.id]) for unit in units]
 
 
