@@ -35,7 +35,7 @@ def db(django_db_setup, django_db_blocker):
         tables = {model._meta.db_table for model in models if model._meta.managed}
         with transaction.atomic(), connection.cursor() as cursor:
             cursor.execute(
-                ";".join(f"DELETE FROM {t}" for t in tables - TABLES_FILLED_BY_MIGRATIONS)
+                ";".join(f"DELETE FROM {table}" for table in tables - TABLES_FILLED_BY_MIGRATIONS)
             )
 
 

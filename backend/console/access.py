@@ -20,6 +20,6 @@ def grant_to_all_members(entrance: Entrance) -> None:
     AccessGrant.objects.bulk_create(grants, ignore_conflicts=True)
 
 
-def mark_offline(entrances: QuerySet[Entrance]) -> None:
-    """After a change of gateway, the previous gateway's heartbeat no longer counts."""
+def mark_entrances_offline(entrances: QuerySet[Entrance]) -> None:
+    """After a change of gateway, the previous gateway's heartbeat is invalid."""
     entrances.filter(online_until__gt=timezone.now()).update(online_until=timezone.now())

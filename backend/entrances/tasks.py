@@ -10,8 +10,10 @@ from entrances.status import announce_status_change
 @shared_task
 def finalize_overdue_unlocks() -> None:
     """Covers the unlocks whose waiting request died with its process."""
-    overdue = UnlockEvent.objects.filter(result=UnlockResult.PENDING, deadline__lte=timezone.now())
-    for event in overdue:
+    overdue_unlocks = UnlockEvent.objects.filter(
+        result=UnlockResult.PENDING, deadline__lte=timezone.now()
+    )
+    for event in overdue_unlocks:
         time_out_command(event)
 
 

@@ -21,14 +21,18 @@ def build_invitation_mail(membership: Membership) -> Mail:
         ),
     }
     if inviter:
-        opening = _("%(inviter)s invited you to join their household at %(property)s (%(unit)s).")
+        first_paragraph = _(
+            "%(inviter)s invited you to join their household at %(property)s (%(unit)s)."
+        )
     else:
-        opening = _("Your property manager invited you to use Lintel at %(property)s (%(unit)s).")
+        first_paragraph = _(
+            "Your property manager invited you to use Lintel at %(property)s (%(unit)s)."
+        )
     return Mail(
         subject=_("You're invited to %(property)s on Lintel") % values,
         heading=_("Welcome to %(property)s") % values,
         paragraphs=[
-            opening % values,
+            first_paragraph % values,
             _("See who's at the door, let them in from anywhere, and send passes to your guests."),
         ],
         action_label=_("Open Lintel"),

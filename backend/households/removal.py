@@ -41,8 +41,8 @@ def end_membership(membership: Membership) -> None:
     """
     lock_unit(membership.tenancy.unit_id)
     membership.refresh_from_db(fields=["role", "status"])
-    others = membership.tenancy.memberships.not_removed().exclude(id=membership.id)
-    other_roles = set(others.values_list("role", flat=True))
+    other_memberships = membership.tenancy.memberships.not_removed().exclude(id=membership.id)
+    other_roles = set(other_memberships.values_list("role", flat=True))
     has_household = membership.status == MembershipStatus.ACTIVE or Role.HOUSEHOLD in other_roles
     if (membership.role == Role.HOLDER and has_household) or not other_roles:
         move_out(membership.tenancy)

@@ -12,7 +12,7 @@ from common.errors import ErrorCode
 from entrances.models import Entrance, UnlockEvent, UnlockResult, UnlockSource
 from entrances.unlocks import find_repeated_unlock, start_unlock, wait_for_unlock
 from passes.arrivals import announce_arrival, is_guest_waiting
-from passes.guessing import KeypadRefusal, look_up_pin
+from passes.guessing import CodeRefusal, look_up_pin
 from passes.models import Pass, PassKind, PassUse
 from passes.notifications import notify_pass_use
 from passes.refusals import TIME_REFUSALS, list_refusals
@@ -30,12 +30,12 @@ class EntryOutcome:
     retry_after_seconds: int | None = None
 
 
-def look_up_qr_code(entrance: Entrance, code: str) -> Pass | KeypadRefusal:
+def look_up_qr_code(entrance: Entrance, code: str) -> Pass | CodeRefusal:
     # Without the condition on kind, a QR code could carry PIN guesses that nothing counts.
     passes = Pass.objects.filter(
         property=entrance.property_id, kind=PassKind.PASS, code=code, code_released_at=None
     )
-    return passes.first() or KeypadRefusal(ErrorCode.PASS_UNKNOWN)
+    return passes.first() or CodeRefusal(ErrorCode.PASS_UNKNOWN)
 
 
 def find_repeated_refusal(guest_pass: Pass, entrance: Entrance, code: ErrorCode) -> PassUse | None:
@@ -71,7 +71,7 @@ def record_attempt(pass_id: UUID, entrance: Entrance, idempotency_key: str) -> P
 @transaction.atomic
 def start_entry(
     entrance: Entrance, idempotency_key: str, kind: str, code: str, unit_id: UUID | None
-) -> PassUse | KeypadRefusal:
+) -> PassUse | CodeRefusal:
     if kind == PassKind.PIN:
         match = look_up_pin(entrance, code, unit_id)
     else:
@@ -79,7 +79,7 @@ def start_entry(
     return record_attempt(match.id, entrance, idempotency_key) if isinstance(match, Pass) else match
 
 
-def describe_keypad_refusal(refusal: KeypadRefusal) -> EntryOutcome:
+def describe_code_refusal(refusal: CodeRefusal) -> EntryOutcome:
     seconds = None
     if refusal.paused_until:
         seconds = max(1, math.ceil((refusal.paused_until - timezone.now()).total_seconds()))
@@ -118,8 +118,8 @@ def submit_entry(
         if repeated_event := find_repeated_unlock(idempotency_key, entrance):
             return wait_for_outcome(repeated_event)
         raise
-    if isinstance(attempt, KeypadRefusal):
-        return describe_keypad_refusal(attempt)
+    if isinstance(attempt, CodeRefusal):
+        return describe_code_refusal(attempt)
     assert attempt.unlock_event is not None
     outcome = wait_for_outcome(attempt.unlock_event)
     if PassUse.objects.counted().filter(id=attempt.id).exists():

@@ -25,12 +25,12 @@ MAX_FAILURES_PER_WINDOW = 5
 
 
 @dataclass(frozen=True)
-class KeypadRefusal:
+class CodeRefusal:
     code: ErrorCode
     paused_until: datetime | None = None
 
 
-def calculate_allowance(live_pin_count: int) -> int:
+def compute_allowance(live_pin_count: int) -> int:
     return min(MAX_ALLOWANCE, ALLOWANCE_DIVIDEND // max(1, live_pin_count))
 
 
@@ -65,9 +65,9 @@ def update_unit_requirement(entrance: Entrance) -> bool:
     failure_count = list_recent_failures(property_id).filter(window_ends_at=None).count()
     pins = Pass.objects.filter(property=property_id, kind=PassKind.PIN)
     # An index gives this upper bound of the live PINs. The exact count reads each PIN's uses.
-    if failure_count < calculate_allowance(pins.filter(valid_to__gt=timezone.now()).count()):
+    if failure_count < compute_allowance(pins.filter(valid_to__gt=timezone.now()).count()):
         return False
-    allowance = calculate_allowance(count_live_pins(pins))
+    allowance = compute_allowance(count_live_pins(pins))
     # An allowance of 0 always requires the unit, which is no reason for an alert.
     if failure_count >= max(1, allowance):
         start_alert(entrance, failure_count)
@@ -88,7 +88,7 @@ def record_failure(entrance: Entrance, ended_pass: Pass | None, is_unit_required
     update_unit_requirement(entrance)
 
 
-def look_up_pin(entrance: Entrance, pin: str, unit_id: UUID | None) -> Pass | KeypadRefusal:
+def look_up_pin(entrance: Entrance, pin: str, unit_id: UUID | None) -> Pass | CodeRefusal:
     """Call it in a transaction. No reply depends on `pin` unless a failure would be counted."""
     # The lock makes simultaneous guesses, at any of the property's keypads, count one by one.
     Property.objects.select_for_update(no_key=True).get(id=entrance.property_id)
@@ -99,11 +99,11 @@ def look_up_pin(entrance: Entrance, pin: str, unit_id: UUID | None) -> Pass | Ke
     if is_unit_required:
         window_ends = list_window_ends(entrance.property_id)
         if len(window_ends) >= MAX_FAILURES_PER_WINDOW:
-            return KeypadRefusal(ErrorCode.PIN_ENTRY_PAUSED, paused_until=window_ends[0])
+            return CodeRefusal(ErrorCode.PIN_ENTRY_PAUSED, paused_until=window_ends[0])
         if unit_id is None:
-            return KeypadRefusal(ErrorCode.PIN_UNIT_REQUIRED)
+            return CodeRefusal(ErrorCode.PIN_UNIT_REQUIRED)
         passes = passes.filter(tenancy__unit=unit_id)
     guest_pass = annotate_status(passes).first()
     if guest_pass is None or not guest_pass.is_live():
         record_failure(entrance, guest_pass, is_unit_required)
-    return guest_pass or KeypadRefusal(ErrorCode.PASS_UNKNOWN)
+    return guest_pass or CodeRefusal(ErrorCode.PASS_UNKNOWN)

@@ -12,7 +12,7 @@ CODE_RETENTION = timedelta(days=30)
 
 
 @shared_task
-def release_pin_codes() -> None:
+def purge_expired_pass_data() -> None:
     """Releases the PIN and QR codes of ended passes, and deletes rows that no limit counts."""
     now = timezone.now()
     cutoff = now - CODE_RETENTION

@@ -64,7 +64,9 @@ class StreamMonitor:
             previous_run_id, run_id = run_id, await asyncio.to_thread(fetch_redis_run_id)
             if run_id is None or run_id != previous_run_id:
                 # Events may have been lost. Each client reconnects and refetches its state.
-                await run_all([stream.close_stream() for stream in self.heartbeat_time_by_stream])
+                await run_coroutines(
+                    [stream.close_stream() for stream in self.heartbeat_time_by_stream]
+                )
             else:
                 await self.send_due_heartbeats()
 
@@ -75,7 +77,7 @@ class StreamMonitor:
             return
         for stream in streams:
             self.heartbeat_time_by_stream[stream] = now + HEARTBEAT_INTERVAL_SECONDS
-        await run_all([stream.send_heartbeat() for stream in streams])
+        await run_coroutines([stream.send_heartbeat() for stream in streams])
         # A revocation or membership change whose message was lost takes effect here.
         try:
             groups = await fetch_group_names([stream.subscriber.token_hash for stream in streams])
@@ -83,12 +85,14 @@ class StreamMonitor:
             logger.error("Cannot recheck %d streams: %r", len(streams), error)
             return
         stale_streams = [
-            s for s in streams if not s.has_groups(groups.get(s.subscriber.token_hash))
+            stream
+            for stream in streams
+            if not stream.has_groups(groups.get(stream.subscriber.token_hash))
         ]
-        await run_all([stream.request_recheck() for stream in stale_streams])
+        await run_coroutines([stream.request_recheck() for stream in stale_streams])
 
 
-async def run_all(coroutines: list[Coroutine[Any, Any, None]]) -> None:
+async def run_coroutines(coroutines: list[Coroutine[Any, Any, None]]) -> None:
     """Waits one tick at most, so that a client that has stopped reading blocks no other."""
     if coroutines:
         await asyncio.wait(map(asyncio.create_task, coroutines), timeout=TICK_SECONDS)

@@ -18,7 +18,7 @@ def user():
     return create_user(EMAIL, password=PASSWORD)
 
 
-def verify(**fields):
+def post_verification(**fields):
     return ContractClient().post("/auth/verify", {"email": EMAIL, **fields})
 
 
@@ -29,7 +29,7 @@ def get_wrong_code(code):
 def test_mailed_code_signs_in(anonymous, user, mailoutbox):
     anonymous.post("/auth/code", {"email": EMAIL})
 
-    token = verify(code=re.search(r"\d{6}", mailoutbox[0].body)[0]).json()["token"]
+    token = post_verification(code=re.search(r"\d{6}", mailoutbox[0].body)[0]).json()["token"]
 
     assert ContractClient(token).get("/me").json()["email"] == EMAIL
 
@@ -62,7 +62,7 @@ def test_code_is_stored_hashed(user):
 def test_code_works_once_under_simultaneous_attempts(user):
     code = create_sign_in_code(user)
 
-    responses = run_simultaneously([lambda: verify(code=code)] * 4)
+    responses = run_simultaneously([lambda: post_verification(code=code)] * 4)
 
     assert sorted(response.status_code for response in responses) == [200, 400, 400, 400]
 
@@ -72,22 +72,22 @@ def test_code_expires_after_10_minutes(user, time_machine):
     code = create_sign_in_code(user)
     time_machine.shift(timedelta(minutes=10))
 
-    assert get_error(verify(code=code)) == (400, "invalid_code")
+    assert get_error(post_verification(code=code)) == (400, "invalid_code")
 
 
 @pytest.mark.parametrize(("wrong_attempt_count", "expected_status"), [(4, 200), (5, 400)])
 def test_code_allows_five_attempts(user, wrong_attempt_count, expected_status):
     code = create_sign_in_code(user)
     for _ in range(wrong_attempt_count):
-        verify(code=get_wrong_code(code))
+        post_verification(code=get_wrong_code(code))
 
-    assert verify(code=code).status_code == expected_status
+    assert post_verification(code=code).status_code == expected_status
 
 
 def test_code_of_another_account_is_refused(user):
     code = create_sign_in_code(create_user())
 
-    assert get_error(verify(code=code)) == (400, "invalid_code")
+    assert get_error(post_verification(code=code)) == (400, "invalid_code")
 
 
 def test_sixth_code_request_for_an_address_is_rate_limited(anonymous):
@@ -107,21 +107,21 @@ def test_code_requests_are_rate_limited_per_client(anonymous, settings):
 
 
 def test_password_signs_in(user):
-    assert verify(password=PASSWORD).json()["user"]["id"] == str(user.id)
+    assert post_verification(password=PASSWORD).json()["user"]["id"] == str(user.id)
 
 
 def test_wrong_password_is_not_a_401(user):
-    assert get_error(verify(password="wrong")) == (400, "invalid_credentials")
+    assert get_error(post_verification(password="wrong")) == (400, "invalid_credentials")
 
 
 @pytest.mark.parametrize("fields", [{}, {"code": "123456", "password": PASSWORD}])
 def test_verify_requires_exactly_one_secret(user, fields):
-    assert get_error(verify(**fields)) == (400, "validation_error")
+    assert get_error(post_verification(**fields)) == (400, "validation_error")
 
 
 def test_one_client_cannot_lock_another_out(user, anonymous):
     for _ in range(20):
-        verify(password="wrong")
+        post_verification(password="wrong")
 
     body = {"email": EMAIL, "code": create_sign_in_code(user)}
     assert anonymous.post("/auth/verify", body, REMOTE_ADDR="127.0.0.2").status_code == 200

@@ -17,4 +17,6 @@ def call_path(start_call, holder, member):
 
 @pytest.fixture
 def list_cancel_reasons(event_log):
-    return lambda phone: [e["reason"] for e in event_log.list_events(phone, "call_cancelled")]
+    return lambda phone: [
+        event["reason"] for event in event_log.list_events(phone, "call_cancelled")
+    ]

@@ -30,7 +30,7 @@ _INTERVAL_SECONDS_BY_TASK = {
     "console.tasks.send_entrance_alerts": 60,
     "privacy.tasks.complete_deletion_requests": 300,
     "console.tasks.clear_expired_sessions": 3600,
-    "passes.tasks.release_pin_codes": 3600,
+    "passes.tasks.purge_expired_pass_data": 3600,
     "privacy.tasks.purge_expired_history": 3600,
 }
 

@@ -1,4 +1,4 @@
-"""Walks every route with each kind of client that does not own its objects."""
+"""Requests every route with each kind of client that does not own its objects."""
 
 import re
 

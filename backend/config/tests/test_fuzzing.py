@@ -36,8 +36,16 @@ def find_route(operation):
         route_segments = route.path.partition("?")[0].split("/")
         if route.method == operation.method.upper() and len(segments) == len(route_segments):
             pairs = list(zip(segments, route_segments, strict=True))
-            if all(a == b or (a.startswith("{") and b.startswith("<")) for a, b in pairs):
-                return route, {a[1:-1]: b[1:-1] for a, b in pairs if a != b}
+            if all(
+                spec_part == route_part
+                or (spec_part.startswith("{") and route_part.startswith("<"))
+                for spec_part, route_part in pairs
+            ):
+                return route, {
+                    spec_part[1:-1]: route_part[1:-1]
+                    for spec_part, route_part in pairs
+                    if spec_part != route_part
+                }
     raise LookupError(f"ROUTES has no entry for {operation.label}.")
 
 

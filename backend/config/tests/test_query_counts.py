@@ -41,9 +41,9 @@ def test_query_counts_do_not_grow_with_rows(building, unit, holder, count_querie
     for index in range(4):
         entrance = create_entrance(building, f"Door {index}")
         create_membership(create_unit(building, f"U{index}"), holder.user, entrances=[entrance])
-        colleague = create_membership(unit, role="staff", show_name_on_panel=True)
-        create_call(colleague, entrance, answered_by=colleague.user)
-        create_unlock_event(colleague, entrance)
+        staff_membership = create_membership(unit, role="staff", show_name_on_panel=True)
+        create_call(staff_membership, entrance, answered_by=staff_membership.user)
+        create_unlock_event(staff_membership, entrance)
 
     counts = {str(route): count_queries(route) for route in LIST_ROUTES}
 

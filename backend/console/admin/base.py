@@ -169,7 +169,7 @@ class EditableAdmin(ListAdmin[ModelT]):
         return super().formfield_for_dbfield(db_field, request, **kwargs)
 
     def save_model(self, request: HttpRequest, obj: ModelT, form: Any, change: bool) -> None:
-        """Writes only the edited fields, so a concurrent heartbeat or revocation survives."""
+        """Writes only the edited fields, so a concurrent heartbeat or revocation is kept."""
         edited_fields = {field.name for field in self.opts.fields} & set(form.changed_data)
         obj.save(update_fields=edited_fields if change else None)
 
@@ -193,8 +193,8 @@ class EditableAdmin(ListAdmin[ModelT]):
         self, request: HttpRequest, obj: ModelT, post_url_continue: str | None = None
     ) -> HttpResponse:
         messages.success(request, f"Added {obj}.")
-        has_another = "_addanother" in request.POST
-        url = self.get_url("add") if has_another else self.get_url_after_add(obj)
+        should_add_another = "_addanother" in request.POST
+        url = self.get_url("add") if should_add_another else self.get_url_after_add(obj)
         return HttpResponseRedirect(url)
 
     def response_change(self, request: HttpRequest, obj: ModelT) -> HttpResponse:

@@ -8,7 +8,7 @@ from django.db.models import QuerySet
 from django.http import HttpRequest, HttpResponse, HttpResponseRedirect
 
 from common.events import Audience, request_stream_recheck
-from console.access import announce_entrance_change, mark_offline
+from console.access import announce_entrance_change, mark_entrances_offline
 from console.admin.base import EditableAdmin
 from console.changes import record_change
 from console.display import format_time, get_device_status, get_entrance_status, render_cell
@@ -160,6 +160,6 @@ class GatewayAdmin(SiteDeviceAdmin):
         super().save_model(request, obj, form, change)
         selected_ids = {entrance.id for entrance in form.cleaned_data["entrances"]}
         previous_ids = set(obj.driven_entrances.values_list("id", flat=True))
-        mark_offline(Entrance.objects.filter(id__in=selected_ids ^ previous_ids))
+        mark_entrances_offline(Entrance.objects.filter(id__in=selected_ids ^ previous_ids))
         obj.driven_entrances.set(form.cleaned_data["entrances"])
         announce_entrance_change(obj.property)

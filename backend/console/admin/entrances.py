@@ -6,7 +6,7 @@ from django.db.models import Count, Q, QuerySet
 from django.http import HttpRequest
 
 from calls.models import Call
-from console.access import announce_entrance_change, grant_to_all_members, mark_offline
+from console.access import announce_entrance_change, grant_to_all_members, mark_entrances_offline
 from console.admin.base import EditableAdmin
 from console.display import ENTRANCE_ICONS, get_device_status, get_entrance_status, render_cell
 from console.pages import format_count
@@ -105,7 +105,7 @@ class EntranceAdmin(EditableAdmin[Entrance]):
     def save_model(self, request: HttpRequest, obj: Entrance, form: Any, change: bool) -> None:
         super().save_model(request, obj, form, change)
         if "gateway" in form.changed_data:
-            mark_offline(Entrance.objects.filter(id=obj.id))
+            mark_entrances_offline(Entrance.objects.filter(id=obj.id))
         if form.cleaned_data["grant_to_all"]:
             grant_to_all_members(obj)
         announce_entrance_change(obj.property)

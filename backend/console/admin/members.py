@@ -217,7 +217,7 @@ class MembershipAdmin(EditableAdmin[Membership]):
         unit, email = membership.tenancy.unit, membership.user.email
         is_active = membership.status == MembershipStatus.ACTIVE
         if is_active and membership.role == Role.HOLDER:
-            # A household ends with its holder, which the move-out page spells out.
+            # A household ends with its holder, which the move-out page explains.
             return HttpResponseRedirect(get_url("properties_unit_move_out", unit.id))
         if request.method == "POST":
             remove_member(membership, should_revoke_passes="revoke_passes" in request.POST)

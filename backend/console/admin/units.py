@@ -135,18 +135,23 @@ class UnitAdmin(EditableAdmin[Unit]):
             messages.info(request, f"{unit} is already vacant.")
             return HttpResponseRedirect(unit_url)
         members = list_unit_members(unit)
-        people = format_count(len(members), "person", "people")
+        member_count_label = format_count(len(members), "person", "people")
         # The tenancy ID keeps a stale page from moving out the next household.
         if request.POST.get("tenancy") == str(tenancy.id):
             move_out(tenancy)
-            record_change(request, f"Moved out {unit}", detail=people, object_id=unit.id)
+            record_change(
+                request, f"Moved out {unit}", detail=member_count_label, object_id=unit.id
+            )
             messages.success(request, f"{unit} is now vacant and ready for its next resident.")
             return HttpResponseRedirect(unit_url)
-        passes = format_count(filter_live_passes(tenancy.passes.all()).count(), "pass", "passes")
+        pass_count_label = format_count(
+            filter_live_passes(tenancy.passes.all()).count(), "pass", "passes"
+        )
         confirmation = Confirmation(
             title=f"Move out {unit}?",
-            message=f"This ends access at once for {people} and revokes {passes}. The next "
-            "residents won't see their history; your entry log keeps it. It can't be undone.",
+            message=f"This ends access at once for {member_count_label} and revokes "
+            f"{pass_count_label}. The next residents won't see their history; your entry log "
+            "keeps it. It can't be undone.",
             items=[member.user.email for member in members],
             button_label="Move out",
             cancel_url=unit_url,

@@ -92,7 +92,7 @@ def read_delimited_text(content: bytes, is_header: HeaderPredicate) -> list[Shee
     lines = list(StringIO(str(match), newline=""))
     for line, delimiter in product(lines[:MAX_HEADER_ROW_NUMBER], DELIMITERS):
         if is_header(line.split(delimiter)):
-            # Without strict, an unclosed quotation mark would swallow the rows after it.
+            # Without strict, an unclosed quotation mark would consume the rows after it.
             reader = csv.reader(lines, delimiter=delimiter, skipinitialspace=True, strict=True)
             return [collect_rows(reader, MAX_SCANNED_ROW_COUNT)]
     return []

@@ -1,4 +1,4 @@
-"""Walks every route as the manager of another property. A new route is covered by itself."""
+"""Requests every route as the manager of another property. New routes are included."""
 
 import re
 from datetime import timedelta

@@ -6,7 +6,7 @@ from properties.models import Membership
 from testing import factories
 
 
-def invite(manager, unit, email="new@example.com", role="holder", **values):
+def post_invitation(manager, unit, email="new@example.com", role="holder", **values):
     values = {"unit": unit.id, "email": email, "role": role, **values}
     return manager.post("/console/members/add/", values)
 
@@ -16,7 +16,7 @@ def get_status(membership):
 
 
 def test_invitation_is_mailed_with_the_chosen_entrances(manager, unit, door, mailoutbox):
-    invite(manager, unit, entrances=[door.id])
+    post_invitation(manager, unit, entrances=[door.id])
 
     assert Membership.objects.get().grants.get().entrance == door
     assert mailoutbox[0].to == ["new@example.com"]
@@ -41,18 +41,18 @@ def test_unit_picker_ignores_a_nul_character(manager, unit):
 
 
 def test_second_holder_is_refused(manager, unit, holder):
-    assert "is the holder of 4B" in read_text(invite(manager, unit))
+    assert "is the holder of 4B" in read_text(post_invitation(manager, unit))
 
 
 def test_household_member_needs_a_holder(manager, unit):
-    assert "has no holder yet" in read_text(invite(manager, unit, role="household"))
+    assert "has no holder yet" in read_text(post_invitation(manager, unit, role="household"))
 
 
 def test_seventh_member_is_refused(manager, unit, holder):
     for _ in range(5):
         factories.create_membership(unit, role="household")
 
-    assert "has 6 members" in read_text(invite(manager, unit, role="household"))
+    assert "has 6 members" in read_text(post_invitation(manager, unit, role="household"))
 
 
 def test_changed_grant_reaches_the_app(manager, building, holder):
@@ -160,7 +160,7 @@ def test_pending_deletion_request_is_listed(manager, holder):
 
 
 def test_deleted_account_disappears_from_the_changes(manager, unit):
-    invite(manager, unit)
+    post_invitation(manager, unit)
 
     complete_deletion(request_deletion(Membership.objects.get().user).id)
 

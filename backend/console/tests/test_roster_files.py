@@ -43,7 +43,9 @@ EQUIVALENT_FILES = {
     "no-break spaces": CSV.replace("Ana ", "\xa0Ana\xa0").encode(),
     "workbook": build_workbook([["Roster"], [], HEADER, *ROWS]),
     "padded number": build_workbook([HEADER, [7, *ROWS[0][1:]], ROWS[1]], format_unit_with_zeros),
-    "second sheet": build_workbook([HEADER, *ROWS], lambda book: book.create_sheet("Notes", 0)),
+    "second sheet": build_workbook(
+        [HEADER, *ROWS], lambda workbook: workbook.create_sheet("Notes", 0)
+    ),
 }
 
 REFUSED_FILES = {
@@ -55,8 +57,12 @@ REFUSED_FILES = {
     "can't be read": b"PK\x03\x04 truncated",
     "without a password": b"\xd0\xcf\x11\xe0 legacy workbook",
     "too much data": build_compressed_zeros(),
-    "empty rows at its end": build_workbook([HEADER], lambda book: book.active.cell(10**6, 1, "x")),
-    "More than one sheet": build_workbook([HEADER], lambda book: book.copy_worksheet(book.active)),
+    "empty rows at its end": build_workbook(
+        [HEADER], lambda workbook: workbook.active.cell(10**6, 1, "x")
+    ),
+    "More than one sheet": build_workbook(
+        [HEADER], lambda workbook: workbook.copy_worksheet(workbook.active)
+    ),
 }
 
 

@@ -18,7 +18,9 @@ ROSTER = f"""{HEADER}007,luis@example.com,Luis,,
 14,,,,
 Desk,desk@example.com,,staff,
 """
-SEVEN_MEMBERS = "1,h@example.com,,holder\n" + "".join(f"1,{n}@example.com\n" for n in range(6))
+SEVEN_MEMBERS = "1,h@example.com,,holder\n" + "".join(
+    f"1,{index}@example.com\n" for index in range(6)
+)
 
 
 def list_memberships():
@@ -69,7 +71,9 @@ def test_second_import_changes_and_sends_nothing(manager, door, mailoutbox):
 
     import_roster(manager, ROSTER)
 
-    assert [list(m.objects.order_by("id").values()) for m in (Membership, AccessGrant)] == rows
+    assert [
+        list(model.objects.order_by("id").values()) for model in (Membership, AccessGrant)
+    ] == rows
     assert mailoutbox == []
 
 
@@ -123,7 +127,9 @@ def test_bad_row_is_reported_by_number(manager, rows, row_number, message):
 def test_current_members_count_toward_the_limit(manager, member):
     rows = "".join(f"4B,{number}@example.com,,household\n" for number in range(5))
 
-    assert [e.row_number for e in preview_roster(manager, HEADER + rows).context["errors"]] == ["6"]
+    assert [
+        error.row_number for error in preview_roster(manager, HEADER + rows).context["errors"]
+    ] == ["6"]
 
 
 def test_new_address_without_a_role_in_an_occupied_unit_is_ambiguous(manager, holder):

@@ -33,11 +33,11 @@ def command(holder, door, time_machine):
     return start_command(holder, door)
 
 
-def claim(gateway, command):
+def post_claim(gateway, command):
     return gateway.post(f"/gateway/commands/{command.id}/claim")
 
 
-def report(gateway, command, outcome="pulsed"):
+def post_result(gateway, command, outcome="pulsed"):
     return gateway.post(f"/gateway/commands/{command.id}/result", {"outcome": outcome})
 
 
@@ -48,11 +48,11 @@ def get_result(command):
 def test_claim_gives_remaining_time(gateway, command, time_machine):
     time_machine.shift(timedelta(seconds=3))
 
-    assert claim(gateway, command).json()["remainingMs"] == 5000
+    assert post_claim(gateway, command).json()["remainingMs"] == 5000
 
 
 def test_one_of_simultaneous_claims_succeeds(gateway, command):
-    responses = run_simultaneously([lambda: claim(gateway, command)] * 4)
+    responses = run_simultaneously([lambda: post_claim(gateway, command)] * 4)
 
     assert sorted(response.status_code for response in responses) == [200, 409, 409, 409]
 
@@ -67,15 +67,15 @@ def test_gateway_that_reconnects_after_deadline_cannot_pulse(gateway, command, t
     time_machine.shift(timedelta(seconds=8))
 
     assert gateway.get("/gateway/commands").json() == []
-    assert get_error(claim(gateway, command)) == (409, "command_expired")
+    assert get_error(post_claim(gateway, command)) == (409, "command_expired")
 
 
 def test_another_gateway_cannot_claim(building, command):
-    assert get_error(claim(pair_device(building, "gateway"), command)) == (404, "not_found")
+    assert get_error(post_claim(pair_device(building, "gateway"), command)) == (404, "not_found")
 
 
 def test_report_without_claim_is_refused(gateway, command):
-    assert get_error(report(gateway, command)) == (409, "command_expired")
+    assert get_error(post_result(gateway, command)) == (409, "command_expired")
 
 
 def test_job_times_out_abandoned_command(command, time_machine):
@@ -87,30 +87,30 @@ def test_job_times_out_abandoned_command(command, time_machine):
 
 
 def test_late_report_corrects_timeout(gateway, command, time_machine):
-    claim(gateway, command)
+    post_claim(gateway, command)
     time_machine.shift(timedelta(seconds=9))
     finalize_overdue_unlocks()
 
-    report(gateway, command)
+    post_result(gateway, command)
 
     assert get_result(command) == "ok"
 
 
 def test_second_report_changes_nothing(gateway, command):
-    claim(gateway, command)
-    report(gateway, command)
+    post_claim(gateway, command)
+    post_result(gateway, command)
 
-    report(gateway, command, "relay_error")
+    post_result(gateway, command, "relay_error")
 
     assert get_result(command) == "ok"
 
 
 def test_repeated_report_wakes_request_that_first_report_missed(gateway, command):
-    claim(gateway, command)
-    report(gateway, command)
+    post_claim(gateway, command)
+    post_result(gateway, command)
     get_redis().delete(build_result_key(command.id))
 
-    report(gateway, command, "relay_error")
+    post_result(gateway, command, "relay_error")
 
     assert wait_for_report(command) == "ok"
 
@@ -124,10 +124,10 @@ def test_command_is_claimed_once_and_only_before_deadline(
     claim_times = []
 
     for step in steps:
-        if step == "claim" and claim(gateway, command).status_code == 200:
+        if step == "claim" and post_claim(gateway, command).status_code == 200:
             claim_times.append(timezone.now())
         elif step == "report":
-            report(gateway, command)
+            post_result(gateway, command)
         elif step == "finalize":
             finalize_overdue_unlocks()
         elif step == "wait":

@@ -12,34 +12,34 @@ def code(panel):
     return create_pairing_code(panel.credential)
 
 
-def pair(code, kind="panel"):
+def post_pairing_code(code, kind="panel"):
     return ContractClient().post("/site-devices/pair", {"code": code, "kind": kind})
 
 
 def test_code_pairs_as_people_type_it(code, door):
-    token = pair(f" {code.lower().replace('-', ' ')} ").json()["token"]
+    token = post_pairing_code(f" {code.lower().replace('-', ' ')} ").json()["token"]
 
     assert ContractClient(token).get("/panel").json()["entranceName"] == door.name
 
 
 def test_code_works_once(code):
-    pair(code)
+    post_pairing_code(code)
 
-    assert get_error(pair(code)) == (400, "invalid_pairing_code")
+    assert get_error(post_pairing_code(code)) == (400, "invalid_pairing_code")
 
 
 def test_code_expires_after_15_minutes(code, time_machine):
     time_machine.move_to(timezone.now() + timedelta(minutes=15))
 
-    assert get_error(pair(code)) == (400, "invalid_pairing_code")
+    assert get_error(post_pairing_code(code)) == (400, "invalid_pairing_code")
 
 
 def test_panel_code_does_not_pair_gateway(code):
-    assert get_error(pair(code, "gateway")) == (400, "invalid_pairing_code")
+    assert get_error(post_pairing_code(code, "gateway")) == (400, "invalid_pairing_code")
 
 
 def test_pairing_revokes_previous_token(panel, code):
-    pair(code)
+    post_pairing_code(code)
 
     assert panel.get("/panel").status_code == 401
 

@@ -10,7 +10,7 @@ from testing.concurrency import run_simultaneously
 from testing.factories import create_entrance, create_membership, create_unit
 
 
-def unlock(phone, entrance, key=None, **body):
+def post_unlock(phone, entrance, key=None, **body):
     headers = {"Idempotency-Key": str(key or uuid4())}
     return phone.post(f"/entrances/{entrance.id}/unlock", body, headers=headers)
 
@@ -20,34 +20,34 @@ def get_outcome(response):
 
 
 def test_unlock_is_ok_after_one_pulse(holder, door, fake_gateway):
-    assert get_outcome(unlock(holder, door)) == ("ok", None)
+    assert get_outcome(post_unlock(holder, door)) == ("ok", None)
     assert fake_gateway.pulsed_entrance_ids == [str(door.id)]
 
 
 def test_unlock_without_grant_is_denied(holder, door, fake_gateway):
     replace_grants(holder.membership, [])
 
-    assert get_outcome(unlock(holder, door)) == ("denied", "not_granted")
+    assert get_outcome(post_unlock(holder, door)) == ("denied", "not_granted")
     assert fake_gateway.pulsed_entrance_ids == []
 
 
 def test_member_cannot_open_more_than_holder(holder, member, door, fake_gateway):
     replace_grants(holder.membership, [])
 
-    assert get_outcome(unlock(member, door)) == ("denied", "not_granted")
+    assert get_outcome(post_unlock(member, door)) == ("denied", "not_granted")
 
 
 def test_staff_need_no_holder(building, holder, door, fake_gateway):
     replace_grants(holder.membership, [])
     create_membership(create_unit(building, "Front desk"), holder.user, "staff", entrances=[door])
 
-    assert get_outcome(unlock(holder, door)) == ("ok", None)
+    assert get_outcome(post_unlock(holder, door)) == ("ok", None)
 
 
 def test_unlock_is_recorded_for_named_membership(building, holder, door, fake_gateway):
     second = create_membership(create_unit(building, "9Z"), holder.user, entrances=[door])
 
-    unlock(holder, door, membershipId=str(second.id))
+    post_unlock(holder, door, membershipId=str(second.id))
 
     assert UnlockEvent.objects.get().tenancy == second.tenancy
 
@@ -55,12 +55,12 @@ def test_unlock_is_recorded_for_named_membership(building, holder, door, fake_ga
 def test_unlock_of_offline_entrance_sends_no_command(holder, door, fake_gateway):
     Entrance.objects.update(online_until=None)
 
-    assert get_outcome(unlock(holder, door)) == ("offline", "entrance_offline")
+    assert get_outcome(post_unlock(holder, door)) == ("offline", "entrance_offline")
     assert fake_gateway.pulsed_entrance_ids == []
 
 
 def test_unlock_times_out_when_gateway_is_silent(holder, door, short_unlock_timeout):
-    assert get_outcome(unlock(holder, door)) == ("timeout", "entrance_timeout")
+    assert get_outcome(post_unlock(holder, door)) == ("timeout", "entrance_timeout")
 
 
 @pytest.mark.parametrize(
@@ -70,13 +70,13 @@ def test_unlock_times_out_when_gateway_is_silent(holder, door, short_unlock_time
 def test_relay_failure_is_never_ok(holder, door, fake_gateway, outcome, expected_result):
     fake_gateway.outcome = outcome
 
-    assert unlock(holder, door).json()["result"] == expected_result
+    assert post_unlock(holder, door).json()["result"] == expected_result
 
 
 def test_simultaneous_requests_with_one_key_share_one_pulse(holder, door, fake_gateway):
     key = uuid4()
 
-    responses = run_simultaneously([lambda: unlock(holder, door, key)] * 5)
+    responses = run_simultaneously([lambda: post_unlock(holder, door, key)] * 5)
 
     assert len({response.json()["id"] for response in responses}) == 1
     assert {response.json()["result"] for response in responses} == {"ok"}
@@ -86,20 +86,22 @@ def test_simultaneous_requests_with_one_key_share_one_pulse(holder, door, fake_g
 def test_idempotency_key_is_scoped_to_user(holder, member, door, fake_gateway):
     key = uuid4()
 
-    assert unlock(holder, door, key).json()["id"] != unlock(member, door, key).json()["id"]
+    assert (
+        post_unlock(holder, door, key).json()["id"] != post_unlock(member, door, key).json()["id"]
+    )
 
 
 def test_key_reused_for_another_entrance_is_409(building, holder, door, fake_gateway):
     key = uuid4()
-    unlock(holder, door, key)
+    post_unlock(holder, door, key)
 
-    response = unlock(holder, create_entrance(building, "Garage"), key)
+    response = post_unlock(holder, create_entrance(building, "Garage"), key)
 
     assert get_error(response) == (409, "idempotency_conflict")
 
 
 def test_malformed_idempotency_key_changes_nothing(holder, door):
-    assert get_error(unlock(holder, door, "not-a-uuid")) == (400, "validation_error")
+    assert get_error(post_unlock(holder, door, "not-a-uuid")) == (400, "validation_error")
     assert not UnlockEvent.objects.exists()
 
 
@@ -122,7 +124,12 @@ def test_entrance_list_filters_by_property(holder, outsider):
 def test_simultaneous_grant_edits_do_not_merge(building, holder):
     entrances = [create_entrance(building, name) for name in ("Garage", "Gym", "Pool", "Roof")]
 
-    run_simultaneously([lambda e=e: replace_grants(holder.membership, [e.id]) for e in entrances])
+    run_simultaneously(
+        [
+            lambda entrance=entrance: replace_grants(holder.membership, [entrance.id])
+            for entrance in entrances
+        ]
+    )
 
     assert holder.membership.grants.count() == 1
 
@@ -133,4 +140,4 @@ def test_unlock_times_out_without_database(holder, door, short_unlock_timeout, m
 
     monkeypatch.setattr("entrances.unlocks.time_out_command", raise_database_error)
 
-    assert get_outcome(unlock(holder, door)) == ("timeout", "entrance_timeout")
+    assert get_outcome(post_unlock(holder, door)) == ("timeout", "entrance_timeout")

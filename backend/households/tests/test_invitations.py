@@ -12,7 +12,7 @@ from testing.factories import create_entrance, create_membership, sign_in_phone
 EMAIL = "alex@example.com"
 
 
-def invite(phone, email=EMAIL, **fields):
+def post_invitation(phone, email=EMAIL, **fields):
     body = {"membershipId": str(phone.membership.id), "email": email, **fields}
     return phone.post("/household/invites", body)
 
@@ -23,7 +23,7 @@ def add_members(unit, count, **fields):
 
 @pytest.fixture
 def invitation_id(holder):
-    return invite(holder).json()["id"]
+    return post_invitation(holder).json()["id"]
 
 
 @pytest.fixture
@@ -32,7 +32,7 @@ def invitee(invitation_id):
 
 
 def test_invitation_is_mailed_with_link_in_chosen_language(holder, mailoutbox):
-    invite(holder, "Alex+home@Example.com", language="fr")
+    post_invitation(holder, "Alex+home@Example.com", language="fr")
 
     [mail] = mailoutbox
     assert mail.to == ["alex+home@example.com"]
@@ -43,7 +43,7 @@ def test_invitation_is_mailed_with_link_in_chosen_language(holder, mailoutbox):
 def test_inviter_name_stays_text_in_mail(holder, mailoutbox):
     holder.patch("/me", {"displayName": "<b>Zoë</b>"})
 
-    invite(holder)
+    post_invitation(holder)
 
     assert "&lt;b&gt;Zoë&lt;/b&gt;" in mailoutbox[0].alternatives[0].content
 
@@ -51,7 +51,7 @@ def test_inviter_name_stays_text_in_mail(holder, mailoutbox):
 def test_invitation_does_not_reveal_existing_name(holder, neighbor):
     neighbor.patch("/me", {"displayName": "Private Name"})
 
-    assert invite(holder, neighbor.user.email).json()["displayName"] == ""
+    assert post_invitation(holder, neighbor.user.email).json()["displayName"] == ""
 
 
 def test_invitee_opens_nothing_before_accepting(invitee):
@@ -102,7 +102,7 @@ def test_seventh_member_is_refused_and_nothing_is_stored(unit, holder, mailoutbo
     add_members(unit, 3)
     add_members(unit, 2, status="invited")
 
-    response = invite(holder)
+    response = post_invitation(holder)
 
     assert get_error(response) == (409, "household_full")
     assert response.json()["error"]["details"] == {"limit": 6}
@@ -113,7 +113,7 @@ def test_limit_holds_under_simultaneous_invitations(unit, holder):
     add_members(unit, 3)
 
     responses = run_simultaneously(
-        [lambda i=i: invite(holder, f"{i}@example.com") for i in range(6)]
+        [lambda index=index: post_invitation(holder, f"{index}@example.com") for index in range(6)]
     )
 
     assert sorted(response.status_code for response in responses) == [201] * 2 + [409] * 4
@@ -122,19 +122,19 @@ def test_limit_holds_under_simultaneous_invitations(unit, holder):
 def test_staff_do_not_count_toward_limit(unit, holder):
     add_members(unit, 6, role="staff")
 
-    assert invite(holder).status_code == 201
+    assert post_invitation(holder).status_code == 201
 
 
 def test_member_cannot_invite(member):
-    assert get_error(invite(member)) == (403, "holder_only")
+    assert get_error(post_invitation(member)) == (403, "holder_only")
 
 
 def test_inviting_a_member_is_refused(holder, member):
-    assert get_error(invite(holder, member.user.email)) == (409, "already_member")
+    assert get_error(post_invitation(holder, member.user.email)) == (409, "already_member")
 
 
 def test_inviting_twice_is_refused(holder, invitation_id):
-    assert get_error(invite(holder)) == (409, "already_invited")
+    assert get_error(post_invitation(holder)) == (409, "already_invited")
 
 
 def test_cancelling_invitation_signs_nobody_out(holder, invitee, invitation_id):

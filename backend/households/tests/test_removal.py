@@ -13,12 +13,12 @@ def call_id(panel, unit, holder, member):
     return panel.post("/panel/calls", {"unitId": str(unit.id)}).json()["id"]
 
 
-def remove(holder, member, should_revoke_passes=False):
+def delete_membership(holder, member, should_revoke_passes=False):
     return holder.delete(f"/household/{member.membership.id}?revokePasses={should_revoke_passes}")
 
 
 def test_removal_revokes_token_and_device(holder, member):
-    remove(holder, member)
+    delete_membership(holder, member)
 
     assert member.get("/me").status_code == 401
     assert not Device.objects.filter(session__user=member.user).exists()
@@ -28,7 +28,7 @@ def test_removal_revokes_token_and_device(holder, member):
 def test_holder_chooses_whether_passes_are_revoked(holder, member, should_revoke):
     create_pass(member.membership)
 
-    remove(holder, member, should_revoke)
+    delete_membership(holder, member, should_revoke)
 
     assert (Pass.objects.get().revoked_at is not None) is should_revoke
 
@@ -36,7 +36,7 @@ def test_holder_chooses_whether_passes_are_revoked(holder, member, should_revoke
 def test_removal_mail_lists_revoked_passes_as_text(holder, member, mailoutbox):
     create_pass(member.membership, label='<b>Zoë</b> "=1+1" 🎉')
 
-    remove(holder, member, should_revoke_passes=True)
+    delete_membership(holder, member, should_revoke_passes=True)
 
     [mail] = mailoutbox
     assert mail.to == [member.user.email]
@@ -56,7 +56,7 @@ def test_household_lists_only_live_passes(holder, member):
 def test_removal_stops_that_members_ringing_by_push(holder, member, call_id, push_sender):
     Device.objects.filter(session=member.credential).update(push_token="member")
 
-    remove(holder, member)
+    delete_membership(holder, member)
 
     assert [item["reason"] for item in push_sender.list_payloads("member")] == ["access_ended"]
     assert holder.get(f"/calls/{call_id}").json()["status"] == "ringing"
@@ -65,17 +65,17 @@ def test_removal_stops_that_members_ringing_by_push(holder, member, call_id, pus
 def test_removal_ends_members_active_call(panel, holder, member, call_id):
     member.post(f"/calls/{call_id}/accept")
 
-    remove(holder, member)
+    delete_membership(holder, member)
 
     assert panel.get(f"/panel/calls/{call_id}").json()["status"] == "ended"
 
 
 def test_holder_cannot_remove_self(holder):
-    assert get_error(remove(holder, holder)) == (409, "cannot_remove_self")
+    assert get_error(delete_membership(holder, holder)) == (409, "cannot_remove_self")
 
 
 def test_member_cannot_remove(holder, member):
-    assert get_error(remove(member, holder)) == (403, "holder_only")
+    assert get_error(delete_membership(member, holder)) == (403, "holder_only")
 
 
 def test_move_out_keeps_other_properties(holder, outsider):
@@ -115,10 +115,10 @@ def test_next_tenant_sees_no_earlier_history(unit, holder, door):
 
 def test_holder_who_declines_leaves_no_household_for_next_holder(unit, door):
     invitation = create_membership(unit, status="invited")
-    partner = sign_in_member(unit, "household")
-    create_unlock_event(partner.membership, door)
+    household_member = sign_in_member(unit, "household")
+    create_unlock_event(household_member.membership, door)
 
     sign_in_phone(invitation.user).post(f"/memberships/{invitation.id}/decline")
 
-    assert partner.get("/memberships").json() == []
+    assert household_member.get("/memberships").json() == []
     assert sign_in_member(unit).get("/history").json()["results"] == []

@@ -3,10 +3,10 @@ from uuid import uuid4
 
 from django.utils import timezone
 
-HOSTILE_LABEL = '<b>Zoë</b> "=1+1" 🎉'
+MARKUP_LABEL = '<b>Zoë</b> "=1+1" 🎉'
 
 
-def from_now(**duration):
+def get_relative_time(**duration):
     return timezone.now() + timedelta(**duration)
 
 
@@ -20,8 +20,8 @@ def post_pass(client, entrances, key=None, **fields):
         "label": "Dog walker",
         "kind": "pass",
         "entranceIds": [entrance.id for entrance in entrances],
-        "validFrom": from_now(),
-        "validTo": from_now(hours=1),
+        "validFrom": get_relative_time(),
+        "validTo": get_relative_time(hours=1),
         **fields,
     }
     return client.post("/passes", body, headers=build_key_header(key))

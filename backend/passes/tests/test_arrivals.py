@@ -2,8 +2,8 @@ import pytest
 
 from passes.tests.helpers import (
     build_key_header,
-    from_now,
     get_pass,
+    get_relative_time,
     issue_pass,
     present_pass,
     revoke_pass,
@@ -15,7 +15,9 @@ pytestmark = pytest.mark.usefixtures("fake_gateway")
 
 @pytest.fixture
 def early_pass(holder, door):
-    return issue_pass(holder, [door], validFrom=from_now(hours=3), validTo=from_now(hours=4))
+    return issue_pass(
+        holder, [door], validFrom=get_relative_time(hours=3), validTo=get_relative_time(hours=4)
+    )
 
 
 @pytest.fixture
@@ -42,7 +44,7 @@ def test_creator_is_told_who_is_early_and_where(
 
 
 def test_creator_is_told_of_late_guest(holder, panel, early_pass, time_machine):
-    time_machine.move_to(from_now(hours=5))
+    time_machine.move_to(get_relative_time(hours=5))
 
     present_pass(panel, early_pass)
 
@@ -57,7 +59,7 @@ def test_revoked_pass_notifies_nobody(holder, panel, early_pass, list_holder_pus
 
 
 def test_late_guest_at_wrong_entrance_notifies_nobody(gate_panel, early_pass, time_machine):
-    time_machine.move_to(from_now(hours=5))
+    time_machine.move_to(get_relative_time(hours=5))
 
     entry = present_pass(gate_panel, early_pass)
 
@@ -67,14 +69,14 @@ def test_late_guest_at_wrong_entrance_notifies_nobody(gate_panel, early_pass, ti
 def test_expired_pass_that_is_used_up_notifies_nobody(holder, door, panel, time_machine):
     guest_pass = issue_pass(holder, [door], maxUses=1)
     present_pass(panel, guest_pass)
-    time_machine.move_to(from_now(hours=2))
+    time_machine.move_to(get_relative_time(hours=2))
 
     assert present_pass(panel, guest_pass)["hostNotified"] is False
 
 
 def test_pass_of_removed_member_notifies_nobody(holder, member, door, panel, time_machine):
     guest_pass = issue_pass(member, [door])
-    time_machine.move_to(from_now(hours=2))
+    time_machine.move_to(get_relative_time(hours=2))
     holder.delete(f"/household/{member.membership.id}?revokePasses=true")
 
     assert present_pass(panel, guest_pass)["hostNotified"] is False
@@ -91,7 +93,7 @@ def test_host_is_not_notified_after_three_ignored_arrivals(panel, early_pass, ti
     notified = []
     for _ in range(4):
         notified.append(present_pass(panel, early_pass)["hostNotified"])
-        time_machine.move_to(from_now(minutes=3))
+        time_machine.move_to(get_relative_time(minutes=3))
 
     assert notified == [True, True, True, False]
 
@@ -115,7 +117,7 @@ def test_repeated_admit_returns_first_result(holder, admit_path, fake_gateway):
 
 
 def test_admit_after_two_minutes_is_refused(holder, admit_path, time_machine):
-    time_machine.move_to(from_now(minutes=2))
+    time_machine.move_to(get_relative_time(minutes=2))
 
     assert get_error(holder.post(admit_path)) == (409, "arrival_expired")
 

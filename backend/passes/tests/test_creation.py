@@ -6,14 +6,14 @@ import pytest
 
 from passes.codes import generate_pin, is_trivial_pin
 from passes.models import Pass
-from passes.tasks import release_pin_codes
-from passes.tests.helpers import HOSTILE_LABEL, from_now, issue_pass, post_pass, revoke_pass
+from passes.tasks import purge_expired_pass_data
+from passes.tests.helpers import MARKUP_LABEL, get_relative_time, issue_pass, post_pass, revoke_pass
 from testing import factories
 from testing.client import get_error
 from testing.concurrency import run_simultaneously
 
 
-def force_pins(monkeypatch, *pins):
+def stub_generated_pins(monkeypatch, *pins):
     monkeypatch.setattr("passes.codes.generate_pin", iter(pins).__next__)
 
 
@@ -32,7 +32,7 @@ def test_new_pin_has_six_digits_and_is_active(holder, door):
 
 
 def test_label_is_stored_unchanged(holder, door):
-    assert issue_pass(holder, [door], label=HOSTILE_LABEL)["label"] == HOSTILE_LABEL
+    assert issue_pass(holder, [door], label=MARKUP_LABEL)["label"] == MARKUP_LABEL
 
 
 @pytest.mark.parametrize(
@@ -68,15 +68,15 @@ def test_invalid_weekly_window_is_refused(holder, door, weekly):
 
 def test_weekly_window_that_never_occurs_is_refused(holder, door, time_machine):
     time_machine.move_to("2027-01-12T15:00:00+00:00")
-    mondays = {"days": [1], "startTime": "09:00", "endTime": "11:00"}
+    monday_window = {"days": [1], "startTime": "09:00", "endTime": "11:00"}
 
-    response = post_pass(holder, [door], validTo=from_now(days=3), weekly=mondays)
+    response = post_pass(holder, [door], validTo=get_relative_time(days=3), weekly=monday_window)
 
     assert get_error(response) == (400, "pass_window_invalid")
 
 
 def test_exactly_90_days_is_accepted(holder, door):
-    start = from_now()
+    start = get_relative_time()
 
     response = post_pass(holder, [door], validFrom=start, validTo=start + timedelta(days=90))
 
@@ -84,7 +84,7 @@ def test_exactly_90_days_is_accepted(holder, door):
 
 
 def test_90_days_and_one_minute_is_refused(holder, door):
-    start = from_now()
+    start = get_relative_time()
     end = start + timedelta(days=90, minutes=1)
 
     response = post_pass(holder, [door], validFrom=start, validTo=end)
@@ -94,7 +94,7 @@ def test_90_days_and_one_minute_is_refused(holder, door):
 
 @pytest.mark.parametrize(("start_days", "end_days"), [(2, 1), (1, 1), (-2, -1), (367, 368)])
 def test_reversed_empty_past_or_distant_window_is_refused(holder, door, start_days, end_days):
-    now = from_now()
+    now = get_relative_time()
     start, end = now + timedelta(days=start_days), now + timedelta(days=end_days)
 
     response = post_pass(holder, [door], validFrom=start, validTo=end)
@@ -144,8 +144,14 @@ def test_revoked_pin_does_not_count_toward_limit(holder, door):
 
 
 def test_collision_with_scheduled_pin_is_regenerated(holder, neighbor, door, monkeypatch):
-    force_pins(monkeypatch, "482913", "482913", "905172")
-    issue_pass(neighbor, [door], kind="pin", validFrom=from_now(days=1), validTo=from_now(days=2))
+    stub_generated_pins(monkeypatch, "482913", "482913", "905172")
+    issue_pass(
+        neighbor,
+        [door],
+        kind="pin",
+        validFrom=get_relative_time(days=1),
+        validTo=get_relative_time(days=2),
+    )
 
     assert issue_pass(holder, [door], kind="pin")["code"] == "905172"
 
@@ -154,20 +160,20 @@ def test_collision_with_scheduled_pin_is_regenerated(holder, neighbor, door, mon
 def test_pin_is_reused_only_30_days_after_its_end(
     holder, door, monkeypatch, time_machine, day_count, expected_code
 ):
-    force_pins(monkeypatch, "482913", "482913", "905172")
+    stub_generated_pins(monkeypatch, "482913", "482913", "905172")
     issue_pass(holder, [door], kind="pin")
-    time_machine.move_to(from_now(days=day_count))
+    time_machine.move_to(get_relative_time(days=day_count))
 
-    release_pin_codes()
+    purge_expired_pass_data()
 
     assert issue_pass(holder, [door], kind="pin")["code"] == expected_code
 
 
 def test_revoked_qr_code_is_released_after_30_days(holder, door, time_machine):
-    revoke_pass(holder, issue_pass(holder, [door], validTo=from_now(days=60)))
-    time_machine.move_to(from_now(days=31))
+    revoke_pass(holder, issue_pass(holder, [door], validTo=get_relative_time(days=60)))
+    time_machine.move_to(get_relative_time(days=31))
 
-    release_pin_codes()
+    purge_expired_pass_data()
 
     assert Pass.objects.get().code_released_at is not None
 

@@ -1,6 +1,6 @@
 import pytest
 
-from passes.tests.helpers import from_now, get_entry_result, get_pass, present_pass
+from passes.tests.helpers import get_entry_result, get_pass, get_relative_time, present_pass
 from testing.client import get_error
 
 pytestmark = pytest.mark.usefixtures("fake_gateway")
@@ -42,7 +42,10 @@ def test_delivery_pass_needs_a_keypad(holder, door):
 
 
 def test_courier_opens_each_entrance_once(holder, delivery, gate_panel, panel):
-    results = [get_entry_result(p, delivery) for p in (gate_panel, gate_panel, panel, panel)]
+    results = [
+        get_entry_result(entry_panel, delivery)
+        for entry_panel in (gate_panel, gate_panel, panel, panel)
+    ]
 
     assert results == ["ok", "pass_used_up", "ok", "pass_used_up"]
     assert get_pass(holder, delivery)["status"] == "used_up"
@@ -54,7 +57,7 @@ def test_visit_ends_ten_minutes_after_first_use(
 ):
     present_pass(gate_panel, delivery)
 
-    time_machine.move_to(from_now(seconds=second_count))
+    time_machine.move_to(get_relative_time(seconds=second_count))
 
     assert get_entry_result(panel, delivery) == expected
 
@@ -64,7 +67,7 @@ def test_failed_entry_does_not_start_visit(delivery, panel, fake_gateway, time_m
     present_pass(panel, delivery)
     fake_gateway.outcome = "pulsed"
 
-    time_machine.move_to(from_now(hours=1))
+    time_machine.move_to(get_relative_time(hours=1))
 
     assert get_entry_result(panel, delivery) == "ok"
 

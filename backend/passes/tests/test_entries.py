@@ -5,9 +5,9 @@ from uuid import uuid4
 import pytest
 
 from passes.tests.helpers import (
-    from_now,
     get_entry_result,
     get_pass,
+    get_relative_time,
     issue_pass,
     list_history,
     present_pass,
@@ -60,7 +60,7 @@ def test_twenty_simultaneous_entries_on_last_use_admit_one(holder, door, panel, 
 
 def test_entry_while_entrance_is_offline_costs_no_use(holder, door, panel):
     guest_pass = issue_pass(holder, [door], maxUses=1)
-    door.online_until = from_now(seconds=-1)
+    door.online_until = get_relative_time(seconds=-1)
     door.save()
 
     assert present_pass(panel, guest_pass)["result"] == "offline"
@@ -126,7 +126,7 @@ def test_repeated_refusal_is_one_history_row_every_two_minutes(holder, gate, pan
     guest_pass = issue_pass(holder, [gate])
 
     for second_count in (0, 50, 50, 50):
-        time_machine.move_to(from_now(seconds=second_count))
+        time_machine.move_to(get_relative_time(seconds=second_count))
         present_pass(panel, guest_pass)
 
     assert [entry["messageKey"] for entry in list_history(holder)] == ["pass_wrong_entrance"] * 2

@@ -3,9 +3,15 @@ from functools import partial
 
 import pytest
 
-from passes.guessing import calculate_allowance
+from passes.guessing import compute_allowance
 from passes.models import KeypadAlert
-from passes.tests.helpers import from_now, get_entry_result, issue_pass, present_pass, revoke_pass
+from passes.tests.helpers import (
+    get_entry_result,
+    get_relative_time,
+    issue_pass,
+    present_pass,
+    revoke_pass,
+)
 from testing import factories
 from testing.concurrency import run_simultaneously
 
@@ -17,12 +23,12 @@ WRONG_PIN = {"kind": "pin", "code": "000000"}
 @pytest.fixture(autouse=True)
 def set_allowance_to_three(monkeypatch, time_machine):
     monkeypatch.setattr("passes.guessing.MAX_ALLOWANCE", 3)
-    time_machine.move_to(from_now(), tick=False)
+    time_machine.move_to(get_relative_time(), tick=False)
 
 
 @pytest.fixture
 def pin(holder, door):
-    return issue_pass(holder, [door], kind="pin", validTo=from_now(days=7))
+    return issue_pass(holder, [door], kind="pin", validTo=get_relative_time(days=7))
 
 
 def guess_pins(panel, guess_count, **fields):
@@ -38,7 +44,7 @@ def pause_keypads(panel, unit):
 def test_allowance_shrinks_with_live_pin_count(monkeypatch, pin_count, expected):
     monkeypatch.undo()
 
-    assert calculate_allowance(pin_count) == expected
+    assert compute_allowance(pin_count) == expected
 
 
 def test_every_keypad_asks_for_unit_past_allowance(panel, gate_panel, pin):
@@ -71,19 +77,19 @@ def test_manager_is_mailed_once(panel, building, unit, mailoutbox):
 def test_six_digits_open_again_after_24_hours(panel, pin, unit, time_machine):
     pause_keypads(panel, unit)
 
-    time_machine.move_to(from_now(hours=24))
+    time_machine.move_to(get_relative_time(hours=24))
 
     assert get_entry_result(panel, pin) == "ok"
 
 
 def test_pause_lasts_for_rest_of_30_minutes(panel, pin, unit, time_machine):
     guess_pins(panel, 4, unitId=unit.id)
-    time_machine.move_to(from_now(minutes=20))
+    time_machine.move_to(get_relative_time(minutes=20))
     guess_pins(panel, 4, unitId=unit.id)
 
     entry = present_pass(panel, pin, unitId=unit.id)
     assert (entry["messageKey"], entry["retryAfterSeconds"]) == ("pin_entry_paused", 600)
-    time_machine.move_to(from_now(minutes=10))
+    time_machine.move_to(get_relative_time(minutes=10))
     assert get_entry_result(panel, pin, unitId=unit.id) == "ok"
 
 
@@ -125,7 +131,10 @@ def test_unknown_qr_codes_do_not_count(panel, pin):
 
 
 def test_simultaneous_guesses_do_not_exceed_limits(panel, gate_panel, unit):
-    guesses = [partial(get_entry_result, p, WRONG_PIN, unitId=unit.id) for p in (panel, gate_panel)]
+    guesses = [
+        partial(get_entry_result, keypad, WRONG_PIN, unitId=unit.id)
+        for keypad in (panel, gate_panel)
+    ]
 
     results = run_simultaneously(guesses * 8)
 

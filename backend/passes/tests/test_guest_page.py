@@ -7,7 +7,13 @@ from PIL import Image
 from redis import RedisError
 
 from passes.images import CARD_WIDTH, QR_SIZE, QR_TOP
-from passes.tests.helpers import HOSTILE_LABEL, from_now, issue_pass, present_pass, revoke_pass
+from passes.tests.helpers import (
+    MARKUP_LABEL,
+    get_relative_time,
+    issue_pass,
+    present_pass,
+    revoke_pass,
+)
 
 
 def get_page_text(client, guest_pass, **options):
@@ -37,14 +43,16 @@ def test_page_follows_language_of_browser(client, holder, door):
 
 
 def test_label_stays_text_in_page(client, holder, door):
-    text = get_page_text(client, issue_pass(holder, [door], label=HOSTILE_LABEL))
+    text = get_page_text(client, issue_pass(holder, [door], label=MARKUP_LABEL))
 
-    assert escape(HOSTILE_LABEL) in text
+    assert escape(MARKUP_LABEL) in text
     assert "<b>Zoë" not in text
 
 
 def test_page_of_scheduled_pass_says_when_it_works(client, holder, door):
-    guest_pass = issue_pass(holder, [door], validFrom=from_now(days=1), validTo=from_now(days=2))
+    guest_pass = issue_pass(
+        holder, [door], validFrom=get_relative_time(days=1), validTo=get_relative_time(days=2)
+    )
 
     assert "Works from" in get_page_text(client, guest_pass)
 
@@ -61,7 +69,7 @@ def test_page_of_revoked_pass_has_no_code(client, holder, door):
 
 def test_page_of_expired_pass_says_so(client, holder, door, time_machine):
     guest_pass = issue_pass(holder, [door])
-    time_machine.move_to(from_now(hours=2))
+    time_machine.move_to(get_relative_time(hours=2))
 
     assert "This pass has expired" in get_page_text(client, guest_pass)
 
@@ -114,10 +122,10 @@ def test_pin_has_no_qr_image(client, holder, door):
 
 
 def test_outage_shows_translated_page(client, monkeypatch):
-    def raise_outage(*args):
+    def raise_redis_error(*args):
         raise RedisError
 
-    monkeypatch.setattr("passes.pages.enforce_rate_limit", raise_outage)
+    monkeypatch.setattr("passes.pages.enforce_rate_limit", raise_redis_error)
 
     response = client.get("/p/token?lang=fr")
 

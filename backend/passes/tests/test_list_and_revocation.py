@@ -2,7 +2,7 @@ import pytest
 from django.utils.html import escape
 
 from households.removal import move_out
-from passes.tests.helpers import HOSTILE_LABEL, from_now, get_pass, issue_pass, revoke_pass
+from passes.tests.helpers import MARKUP_LABEL, get_pass, get_relative_time, issue_pass, revoke_pass
 from testing import factories
 from testing.client import get_error
 
@@ -14,7 +14,9 @@ def list_passes(client):
 def test_list_has_every_live_pass_and_the_50_latest_past_ones(holder):
     for index in range(55):
         factories.create_pass(holder.membership, label="Live")
-        factories.create_pass(holder.membership, label=str(index), valid_to=from_now(days=-index))
+        factories.create_pass(
+            holder.membership, label=str(index), valid_to=get_relative_time(days=-index)
+        )
 
     labels = [guest_pass["label"] for guest_pass in list_passes(holder)]
 
@@ -25,7 +27,7 @@ def test_list_has_every_live_pass_and_the_50_latest_past_ones(holder):
 def test_list_query_count_is_constant(holder, member, door, django_assert_num_queries, pass_count):
     for _ in range(pass_count):
         factories.create_pass(member.membership, [door]).uses.create(entrance=door)
-        factories.create_pass(holder.membership, [door], revoked_at=from_now())
+        factories.create_pass(holder.membership, [door], revoked_at=get_relative_time())
 
     with django_assert_num_queries(7):
         list_passes(holder)
@@ -63,9 +65,9 @@ def test_member_cannot_revoke_pass_of_holder(holder, member, door):
 
 
 def test_label_stays_text_in_removal_mail(holder, member, door, mailoutbox):
-    issue_pass(member, [door], label=HOSTILE_LABEL)
+    issue_pass(member, [door], label=MARKUP_LABEL)
 
     holder.delete(f"/household/{member.membership.id}?revokePasses=true")
 
-    assert HOSTILE_LABEL in mailoutbox[0].body
-    assert escape(HOSTILE_LABEL) in mailoutbox[0].alternatives[0].content
+    assert MARKUP_LABEL in mailoutbox[0].body
+    assert escape(MARKUP_LABEL) in mailoutbox[0].alternatives[0].content

@@ -1,6 +1,12 @@
 import pytest
 
-from passes.tests.helpers import from_now, get_entry_result, get_pass, issue_pass, present_pass
+from passes.tests.helpers import (
+    get_entry_result,
+    get_pass,
+    get_relative_time,
+    issue_pass,
+    present_pass,
+)
 
 pytestmark = pytest.mark.usefixtures("fake_gateway")
 
@@ -45,7 +51,7 @@ def test_pass_set_from_paris_ends_at_2359_in_los_angeles(
 def issue_weekly_pass(holder, door, time_machine, days, start_time, end_time):
     time_machine.move_to("2027-03-01T00:00:00-05:00")
     weekly = {"days": days, "startTime": start_time, "endTime": end_time}
-    return issue_pass(holder, [door], validTo=from_now(days=30), weekly=weekly)
+    return issue_pass(holder, [door], validTo=get_relative_time(days=30), weekly=weekly)
 
 
 @pytest.mark.parametrize(

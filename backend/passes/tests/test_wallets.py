@@ -8,7 +8,7 @@ import jwt
 import pytest
 from django.conf import settings as django_settings
 
-from passes.tests.helpers import HOSTILE_LABEL, get_pass, issue_pass, revoke_pass
+from passes.tests.helpers import MARKUP_LABEL, get_pass, issue_pass, revoke_pass
 from passes.wallets.google import SAVE_URL
 from passes.wallets.keys import load_private_key
 
@@ -67,13 +67,13 @@ def test_manifest_has_digest_of_every_other_file(client, holder, door, wallet_ke
 
 
 def test_apple_pass_has_code_unit_and_unchanged_label(client, holder, door, wallet_keys):
-    guest_pass = issue_pass(holder, [door], label=HOSTILE_LABEL)
+    guest_pass = issue_pass(holder, [door], label=MARKUP_LABEL)
 
     content = json.loads(download_pkpass(client, guest_pass)["pass.json"])
 
     assert content["barcodes"][0]["message"] == guest_pass["code"]
     assert content["generic"]["headerFields"][0]["value"] == "Unit 4B"
-    assert content["generic"]["primaryFields"][0]["value"] == HOSTILE_LABEL
+    assert content["generic"]["primaryFields"][0]["value"] == MARKUP_LABEL
 
 
 def test_apple_pass_takes_identifiers_from_certificate(client, holder, door, wallet_keys):
@@ -96,13 +96,13 @@ def test_wallet_passes_of_pin_show_digits_and_no_barcode(client, holder, door, w
 
 
 def test_google_pass_has_code_unit_and_unchanged_label(client, holder, door, wallet_keys):
-    guest_pass = issue_pass(holder, [door], label=HOSTILE_LABEL)
+    guest_pass = issue_pass(holder, [door], label=MARKUP_LABEL)
 
     google_object = decode_google_object(client.get(guest_pass["googleWalletUrl"]).url)
 
     assert google_object["barcode"]["value"] == guest_pass["code"]
     assert google_object["cardTitle"]["defaultValue"]["value"] == "Cedar Court · Unit 4B"
-    assert google_object["header"]["defaultValue"]["value"] == HOSTILE_LABEL
+    assert google_object["header"]["defaultValue"]["value"] == MARKUP_LABEL
 
 
 def test_google_pass_with_ordinary_names_keeps_optional_fields(client, holder, door, wallet_keys):

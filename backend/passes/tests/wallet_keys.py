@@ -1,4 +1,4 @@
-"""Generates throwaway wallet keys in the shape of Apple's and Google's. No wallet accepts them."""
+"""Generates test wallet keys in the format of Apple's and Google's. No wallet accepts them."""
 
 from datetime import UTC, datetime, timedelta
 

@@ -40,10 +40,10 @@ def test_night_schedule_follows_property_clock(utc_time, expected):
 def test_schedule_and_its_reverse_cover_each_instant_once(at, zone, start, end):
     assume(start != end)
 
-    forward = build_membership(start, end).is_in_do_not_disturb(at, zone)
-    reverse = build_membership(end, start).is_in_do_not_disturb(at, zone)
+    is_in_schedule = build_membership(start, end).is_in_do_not_disturb(at, zone)
+    is_in_reversed_schedule = build_membership(end, start).is_in_do_not_disturb(at, zone)
 
-    assert forward != reverse
+    assert is_in_schedule != is_in_reversed_schedule
 
 
 @given(instants, zones, st.integers(1, 23 * 60))

@@ -13,30 +13,30 @@ from push.tasks import deliver_pushes
 from push.tests.builders import build_test_push
 
 
-def register(phone, push_token, **fields):
+def post_device(phone, push_token, **fields):
     body = {"platform": "ios", "pushToken": push_token, "language": "en", **fields}
     return phone.post("/devices", body)
 
 
 def test_token_moves_to_last_account_that_registered_it(holder, neighbor):
-    register(holder, "shared")
+    post_device(holder, "shared")
 
-    register(neighbor, "shared")
+    post_device(neighbor, "shared")
 
     assert Device.objects.get().session == neighbor.credential
 
 
 def test_phones_without_tokens_do_not_replace_each_other(holder, neighbor):
-    register(holder, None)
-    register(neighbor, None)
+    post_device(holder, None)
+    post_device(neighbor, None)
 
     assert Device.objects.count() == 2
 
 
 def test_refreshed_token_replaces_previous_one(holder):
-    register(holder, "old")
+    post_device(holder, "old")
 
-    register(holder, "new")
+    post_device(holder, "new")
 
     assert Device.objects.get().push_token == "new"
 
@@ -45,7 +45,7 @@ def test_refreshed_token_replaces_previous_one(holder):
 def test_dead_token_is_removed_unless_registered_since(
     holder, push_sender, invalid_since_offset, expected_token
 ):
-    register(holder, "abc123", voipToken="voip")
+    post_device(holder, "abc123", voipToken="voip")
     push_sender.results = [DeadToken("Unregistered", time.time() + invalid_since_offset)]
 
     list(send_pushes([build_test_push()], 0))
@@ -79,7 +79,10 @@ def test_connection_error_is_retried_with_backoff(push_sender):
 
     push_sender.send_push = send_push
 
-    delays = [[delay for _, delay in send_pushes([build_test_push()], i)] for i in range(5)]
+    delays = [
+        [delay for _, delay in send_pushes([build_test_push()], attempt_index)]
+        for attempt_index in range(5)
+    ]
 
     assert delays == [[0.25], [0.5], [1], [2], []]
 

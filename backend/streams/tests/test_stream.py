@@ -55,11 +55,11 @@ class Stream:
 async def open_stream():
     streams = []
 
-    async def connect(token):
+    async def connect_stream(token):
         streams.append(Stream(token))
         return await streams[-1].connect()
 
-    yield connect
+    yield connect_stream
     for stream in streams:
         await stream.disconnect()
     if monitor.monitor.task:
@@ -75,7 +75,7 @@ def fast_heartbeat(monkeypatch):
     monkeypatch.setattr(monitor, "TICK_SECONDS", 0.05)
 
 
-publish = sync_to_async(publish_data_change)
+publish_data_change_async = sync_to_async(publish_data_change)
 
 
 async def test_stream_starts_with_ready(open_stream, gateway):
@@ -110,8 +110,12 @@ async def test_winner_gets_no_cancel(open_stream, panel, unit, holder):
 async def test_other_units_events_are_not_delivered(open_stream, holder, neighbor):
     stream = await open_stream(neighbor.token)
 
-    await publish(Audience.TENANCY, holder.membership.tenancy_id, Resource.HISTORY)
-    await publish(Audience.TENANCY, neighbor.membership.tenancy_id, Resource.PASSES)
+    await publish_data_change_async(
+        Audience.TENANCY, holder.membership.tenancy_id, Resource.HISTORY
+    )
+    await publish_data_change_async(
+        Audience.TENANCY, neighbor.membership.tenancy_id, Resource.PASSES
+    )
 
     assert (await stream.read_event())["resource"] == "passes"
 
@@ -129,7 +133,7 @@ async def test_move_out_stops_property_events(open_stream, building, holder):
     await sync_to_async(move_out)(holder.membership.tenancy)
     await stream.read_event()
 
-    await publish(Audience.PROPERTY, building.id, Resource.PASSES)
+    await publish_data_change_async(Audience.PROPERTY, building.id, Resource.PASSES)
     await sync_to_async(holder.post)("/auth/sign-out")
 
     assert "passes" not in [event["resource"] for event in await stream.read_until_closed()]
