@@ -35,7 +35,7 @@ export async function renderOnFakeServer(element: ReactElement, options: RenderO
 }
 
 /** Presses the last match, which is the one in an open sheet or dialog. */
-export async function press(role: 'button' | 'radio' | 'switch', name: string | RegExp) {
+export async function pressControl(role: 'button' | 'radio' | 'switch', name: string | RegExp) {
   const [element] = (await screen.findAllByRole(role, { name })).slice(-1);
   await act(async () => fireEvent.press(element!));
 }

@@ -14,16 +14,16 @@ import { WelcomeScreen } from '../WelcomeScreen';
 jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }));
 
 const EMAIL = 'sam@example.com';
-const REQUEST_CODE = 'POST /api/v1/auth/code';
-const VERIFY = 'POST /api/v1/auth/verify';
+const REQUEST_CODE_ROUTE = 'POST /api/v1/auth/code';
+const VERIFY_ROUTE = 'POST /api/v1/auth/verify';
 
 function renderSignedOut(element: React.ReactElement, routes: Routes = {}, email = EMAIL) {
   return renderScreen(element, {
     isSignedIn: false,
     params: { email },
     routes: {
-      [REQUEST_CODE]: null,
-      [VERIFY]: { token: SESSION.token, user: buildUser() },
+      [REQUEST_CODE_ROUTE]: null,
+      [VERIFY_ROUTE]: { token: SESSION.token, user: buildUser() },
       ...routes,
     },
   });
@@ -65,7 +65,7 @@ describe('Welcome', () => {
 
   test('says how long to wait when rate limited', async () => {
     const response = buildErrorResponse(429, 'rate_limited', { retryAfterSeconds: 150 });
-    await renderSignedOut(<WelcomeScreen />, { [REQUEST_CODE]: response });
+    await renderSignedOut(<WelcomeScreen />, { [REQUEST_CODE_ROUTE]: response });
 
     pressButton('Send me a code');
 
@@ -118,7 +118,9 @@ describe('code entry', () => {
   });
 
   test('clears a wrong code and says why', async () => {
-    await renderSignedOut(<CodeScreen />, { [VERIFY]: buildErrorResponse(400, 'invalid_code') });
+    await renderSignedOut(<CodeScreen />, {
+      [VERIFY_ROUTE]: buildErrorResponse(400, 'invalid_code'),
+    });
 
     fireEvent.changeText(getCodeField(), '000000');
 
@@ -175,7 +177,7 @@ describe('password', () => {
 
   test('shows an error when it is wrong', async () => {
     const response = buildErrorResponse(400, 'invalid_credentials');
-    await renderSignedOut(<PasswordScreen />, { [VERIFY]: response });
+    await renderSignedOut(<PasswordScreen />, { [VERIFY_ROUTE]: response });
     fireEvent.changeText(screen.getByLabelText('Password'), 'wrong');
 
     pressButton('Sign in');

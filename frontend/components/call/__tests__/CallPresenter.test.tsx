@@ -18,8 +18,8 @@ import { CallPresenter } from '../CallPresenter';
 jest.mock('expo-audio', () => require('../../../services/call/testing/stubAudio'));
 
 const CALL_PATH = `/api/v1/calls/${CALL_ID}`;
-const UNLOCK = `POST ${CALL_PATH}/unlock`;
-const REPLY = `POST ${CALL_PATH}/replies`;
+const UNLOCK_ROUTE = `POST ${CALL_PATH}/unlock`;
+const REPLY_ROUTE = `POST ${CALL_PATH}/replies`;
 const OPENED = { result: 'ok', messageKey: null };
 
 async function renderPresenter() {
@@ -28,7 +28,7 @@ async function renderPresenter() {
   return harness;
 }
 
-async function press(name: string, role = 'button') {
+async function pressControl(name: string, role = 'button') {
   fireEvent.press(screen.getByRole(role, { name }));
   await advanceTime(500);
 }
@@ -45,7 +45,7 @@ describe('the incoming screen', () => {
   it('names the entrance, the property and the unit', async () => {
     const harness = await renderPresenter();
 
-    await harness.ring();
+    await harness.emitRingEvent();
 
     expect(screen.getByRole('heading', { name: 'Lobby door' })).toBeOnTheScreen();
     expect(screen.getByText('Cedar Court · Unit 4B')).toBeOnTheScreen();
@@ -54,7 +54,7 @@ describe('the incoming screen', () => {
   it('shows the snapshot once it is uploaded', async () => {
     jest.spyOn(Image, 'prefetch').mockResolvedValue(true);
     const harness = await renderPresenter();
-    await harness.ring();
+    await harness.emitRingEvent();
 
     await harness.emitEvent({
       type: 'snapshot_uploaded',
@@ -68,10 +68,10 @@ describe('the incoming screen', () => {
 
   it('closes on Decline and tells the server', async () => {
     const harness = await renderPresenter();
-    await harness.ring();
+    await harness.emitRingEvent();
 
     await advanceTime(DOUBLE_TAP_DELAY_MS);
-    await press('Decline');
+    await pressControl('Decline');
 
     expect(screen.queryByTestId('call-screen')).toBeNull();
     expect(harness.countRequests(`POST ${CALL_PATH}/decline`)).toBe(1);
@@ -81,9 +81,10 @@ describe('the incoming screen', () => {
     const platform = jest.replaceProperty(Platform, 'OS', 'android');
     const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
     const harness = await renderPresenter();
-    await harness.ring();
+    await harness.emitRingEvent();
 
-    const isHandled = await act(async () => addEventListener.mock.calls[0]?.[1]({} as never));
+    const backEvent = { type: 'hardwareBackPress', timeStamp: 0 };
+    const isHandled = await act(async () => addEventListener.mock.calls[0]?.[1](backEvent));
 
     platform.restore();
     expect(isHandled).toBe(true);
@@ -95,7 +96,7 @@ describe('the incoming screen', () => {
     await harness.runAction(() => harness.gateway.emitRing(buildIncomingCall({ isTest: true })));
 
     await advanceTime(DOUBLE_TAP_DELAY_MS);
-    await press('Accept');
+    await pressControl('Accept');
 
     expect(screen.getByText('Your phone rings')).toBeOnTheScreen();
   });
@@ -104,11 +105,11 @@ describe('the incoming screen', () => {
 describe('the in-call screen', () => {
   it('keeps the video view from the ring, and does not re-render it as the timer runs', async () => {
     const harness = await renderPresenter();
-    await harness.ring();
+    await harness.emitRingEvent();
     await harness.connectMedia();
     const videoView = screen.getByTestId('remote-video', { includeHiddenElements: true });
     await advanceTime(DOUBLE_TAP_DELAY_MS);
-    await press('Accept');
+    await pressControl('Accept');
     harness.engine.VideoView.mockClear();
 
     for (let second = 0; second < 3; second += 1) await advanceTime(1_000);
@@ -122,7 +123,7 @@ describe('the in-call screen', () => {
     const harness = await renderPresenter();
     await harness.answer();
 
-    await press('End');
+    await pressControl('End');
 
     expect(harness.countRequests(`POST ${CALL_PATH}/end`)).toBe(0);
   });
@@ -130,7 +131,7 @@ describe('the in-call screen', () => {
   it('mutes the microphone and says so', async () => {
     const harness = await renderActiveCall();
 
-    await press('Mute', 'switch');
+    await pressControl('Mute', 'switch');
 
     expect(harness.engine.latestConnection.sentTrack?.enabled).toBe(false);
     expect(screen.getByText("You're muted")).toBeOnTheScreen();
@@ -140,7 +141,7 @@ describe('the in-call screen', () => {
     const harness = await renderActiveCall();
     const setSpeakerEnabled = jest.spyOn(harness.gateway.callUi, 'setSpeakerEnabled');
 
-    await press('Speaker', 'switch');
+    await pressControl('Speaker', 'switch');
 
     expect(setSpeakerEnabled).toHaveBeenCalledWith(false);
   });
@@ -158,18 +159,18 @@ describe('the in-call screen', () => {
     await harness.connectMedia();
     expect(screen.getByText("They can't hear you")).toBeOnTheScreen();
 
-    await press('Turn on');
+    await pressControl('Turn on');
 
     expect(screen.getByText('They can hear you, not see you')).toBeOnTheScreen();
   });
 
   it('does not accept a waiting call on the second tap of a double tap on End', async () => {
     const harness = await renderActiveCall();
-    await harness.ring({ id: SECOND_CALL_ID });
+    await harness.emitRingEvent({ id: SECOND_CALL_ID });
     fireEvent.press(screen.getByRole('button', { name: 'End' }));
     await advanceTime(100);
 
-    await press('Accept');
+    await pressControl('Accept');
 
     expect(harness.countRequests(`POST /api/v1/calls/${SECOND_CALL_ID}/accept`)).toBe(0);
   });
@@ -179,9 +180,9 @@ describe('the in-call screen', () => {
     harness.routes[`POST /api/v1/calls/${SECOND_CALL_ID}/accept`] = buildWonCall({
       id: SECOND_CALL_ID,
     });
-    await harness.ring({ id: SECOND_CALL_ID, entranceName: 'Main gate' });
+    await harness.emitRingEvent({ id: SECOND_CALL_ID, entranceName: 'Main gate' });
 
-    await press('End and accept');
+    await pressControl('End and accept');
 
     expect(screen.getByRole('heading', { name: 'Main gate' })).toBeOnTheScreen();
   });
@@ -190,28 +191,28 @@ describe('the in-call screen', () => {
 describe('Unlock', () => {
   it('sends nothing on a tap on "Opened"', async () => {
     const harness = await renderActiveCall();
-    harness.routes[UNLOCK] = OPENED;
+    harness.routes[UNLOCK_ROUTE] = OPENED;
 
-    await press('Unlock');
-    await press('Opened');
+    await pressControl('Unlock');
+    await pressControl('Opened');
 
-    expect(harness.countRequests(UNLOCK)).toBe(1);
+    expect(harness.countRequests(UNLOCK_ROUTE)).toBe(1);
   });
 
   it('says when the entrance did not respond', async () => {
     const harness = await renderActiveCall();
-    harness.routes[UNLOCK] = { result: 'timeout', messageKey: 'entrance_timeout' };
+    harness.routes[UNLOCK_ROUTE] = { result: 'timeout', messageKey: 'entrance_timeout' };
 
-    await press('Unlock');
+    await pressControl('Unlock');
 
     expect(screen.getByText(/Entrance didn.t respond/)).toBeOnTheScreen();
   });
 
   it('says that the entrance did not respond when the request times out', async () => {
     const harness = await renderActiveCall();
-    harness.routes[UNLOCK] = createPendingResponse;
+    harness.routes[UNLOCK_ROUTE] = createPendingResponse;
 
-    await press('Unlock');
+    await pressControl('Unlock');
     await advanceTime(15_000);
 
     expect(screen.getByText(/Entrance didn.t respond/)).toBeOnTheScreen();
@@ -219,12 +220,12 @@ describe('Unlock', () => {
 
   it('works after media has failed', async () => {
     const harness = await renderPresenter();
-    harness.routes[UNLOCK] = OPENED;
+    harness.routes[UNLOCK_ROUTE] = OPENED;
     await harness.answer();
     await advanceTime(6_000);
     expect(screen.getByText(/Video and sound couldn't connect/)).toBeOnTheScreen();
 
-    await press('Unlock');
+    await pressControl('Unlock');
 
     expect(screen.getByRole('button', { name: 'Opened' })).toBeOnTheScreen();
   });
@@ -240,32 +241,32 @@ describe('Unlock', () => {
 describe('the reply sheet', () => {
   it('sends a preset while the call keeps ringing', async () => {
     const harness = await renderPresenter();
-    await harness.ring();
-    await press('Reply without speaking');
+    await harness.emitRingEvent();
+    await pressControl('Reply without speaking');
 
-    await press('On my way');
+    await pressControl('On my way');
 
-    expect(harness.getRequestBodies(REPLY)).toEqual([{ preset: 'on_my_way' }]);
+    expect(harness.getRequestBodies(REPLY_ROUTE)).toEqual([{ preset: 'on_my_way' }]);
     expect(screen.getByText('Shown to the visitor: “On my way”')).toBeOnTheScreen();
   });
 
   it('sends trimmed text during the call', async () => {
     const harness = await renderActiveCall();
-    await press('Reply');
+    await pressControl('Reply');
     fireEvent.changeText(screen.getByLabelText('Or write your own'), '  Third floor ');
 
-    await press('Send');
+    await pressControl('Send');
 
-    expect(harness.getRequestBodies(REPLY)).toEqual([{ text: 'Third floor' }]);
+    expect(harness.getRequestBodies(REPLY_ROUTE)).toEqual([{ text: 'Third floor' }]);
   });
 
   it('keeps the text when sending fails', async () => {
     const harness = await renderActiveCall();
-    harness.routes[REPLY] = () => buildErrorResponse(503, 'service_unavailable');
-    await press('Reply');
+    harness.routes[REPLY_ROUTE] = () => buildErrorResponse(503, 'service_unavailable');
+    await pressControl('Reply');
     fireEvent.changeText(screen.getByLabelText('Or write your own'), 'Third floor');
 
-    await press('Send');
+    await pressControl('Send');
 
     expect(screen.getByDisplayValue('Third floor')).toBeOnTheScreen();
     expect(screen.queryByText(/Shown to the visitor/)).toBeNull();
@@ -279,7 +280,7 @@ describe('the ending screen', () => {
     ['visitor_left', 'The visitor left'],
   ] as const)('shows %s as "%s"', async (reason, title) => {
     const harness = await renderPresenter();
-    await harness.ring();
+    await harness.emitRingEvent();
 
     await harness.emitEvent({ type: 'call_cancelled', callId: CALL_ID, reason });
 
@@ -288,7 +289,7 @@ describe('the ending screen', () => {
 
   it('closes by itself', async () => {
     const harness = await renderPresenter();
-    await harness.ring();
+    await harness.emitRingEvent();
     await harness.emitEvent({ type: 'call_cancelled', callId: CALL_ID, reason: 'missed' });
 
     await advanceTime(6_000);

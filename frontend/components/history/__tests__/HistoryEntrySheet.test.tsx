@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildHistoryEntry } from '../../../../dev/fake-server/builders';
-import { press, renderOnFakeServer } from '../../../testing/renderOnFakeServer';
+import { pressControl, renderOnFakeServer } from '../../../testing/renderOnFakeServer';
 import { router } from '../../../testing/stubRouter';
 import { HistoryScreen } from '../HistoryScreen';
 
@@ -60,7 +60,7 @@ test('a refused PIN gives the reason', async () => {
 test('a PIN use links to its PIN', async () => {
   await renderOnFakeServer(<HistoryScreen />, { params: DENIED_PIN });
 
-  await press('button', 'View PIN');
+  await pressControl('button', 'View PIN');
 
   expect(router.push).toHaveBeenCalledWith('/passes/pass-walker');
 });
@@ -74,7 +74,7 @@ test('a link to a purged entry says that it is gone', async () => {
 test('closing a linked entry clears the link', async () => {
   await renderOnFakeServer(<HistoryScreen />, { params: ANSWERED_CALL });
 
-  await press('button', 'Close');
+  await pressControl('button', 'Close');
 
   expect(router.setParams).toHaveBeenCalledWith({ entryId: undefined });
 });
@@ -84,7 +84,7 @@ test('offline, a row opens its details from the cache', async () => {
   await screen.findAllByTestId('history-row');
   await setOnline(false);
 
-  await press('button', /Left a message/);
+  await pressControl('button', /Left a message/);
 
   expect(await screen.findByText('I left a delivery')).toBeOnTheScreen();
 });

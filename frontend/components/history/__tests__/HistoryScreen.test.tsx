@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildHistoryEntry } from '../../../../dev/fake-server/builders';
-import { press, renderOnFakeServer } from '../../../testing/renderOnFakeServer';
+import { pressControl, renderOnFakeServer } from '../../../testing/renderOnFakeServer';
 import { HistoryScreen } from '../HistoryScreen';
 
 const HISTORY_CHANGED = { type: 'data_changed', resource: 'history' } as const;
@@ -28,7 +28,7 @@ test('Retry loads the history after a failure', async () => {
   await screen.findByText("Couldn't load this");
 
   fakeServer.faults = [];
-  await press('button', 'Retry');
+  await pressControl('button', 'Retry');
 
   expect(await screen.findByText('Today')).toBeOnTheScreen();
 });
@@ -63,7 +63,7 @@ test("the day heading follows the property's time zone", async () => {
 test('a type chip leaves only that type', async () => {
   await renderOnFakeServer(<HistoryScreen />);
 
-  await press('radio', 'PINs');
+  await pressControl('radio', 'PINs');
 
   await screen.findAllByText('PIN · Dog walker');
   expect(screen.queryByText('Call · You')).toBeNull();
@@ -72,7 +72,7 @@ test('a type chip leaves only that type', async () => {
 test('a property chip leaves only that property', async () => {
   await renderOnFakeServer(<HistoryScreen />, { scenario: 'two-properties' });
 
-  await press('radio', 'Harbor Offices');
+  await pressControl('radio', 'Harbor Offices');
 
   await screen.findAllByText('Reception');
   expect(screen.queryByText('Main gate')).toBeNull();
@@ -87,9 +87,9 @@ test('one property has no property chips', async () => {
 
 test('a filter with no match offers to show everything', async () => {
   await renderOnFakeServer(<HistoryScreen />, { state: { history: [buildHistoryEntry()] } });
-  await press('radio', 'Calls');
+  await pressControl('radio', 'Calls');
 
-  await press('button', 'Show everything');
+  await pressControl('button', 'Show everything');
 
   expect(await screen.findByText('App · You')).toBeOnTheScreen();
 });
@@ -123,7 +123,7 @@ test('offline, a filter works on the cached rows', async () => {
   await screen.findByText('Today');
   await setOnline(false);
 
-  await press('radio', 'PINs');
+  await pressControl('radio', 'PINs');
 
   await screen.findAllByText('PIN · Dog walker');
   expect(screen.queryByText('App · Robin')).toBeNull();

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildHistoryEntry } from '../../../../dev/fake-server/builders';
-import { press, renderOnFakeServer } from '../../../testing/renderOnFakeServer';
+import { pressControl, renderOnFakeServer } from '../../../testing/renderOnFakeServer';
 import { HistoryScreen } from '../HistoryScreen';
 
 type App = Awaited<ReturnType<typeof renderOnFakeServer>>;
@@ -11,7 +11,7 @@ const PAGE_SIZE = 50;
 const getList = () => screen.getByTestId('history-list');
 const listIds = () => getList().props.data.map(({ entry }: { entry: { id: string } }) => entry.id);
 const listServerIds = ({ fakeServer }: App) => fakeServer.state.history.map(({ id }) => id);
-const reachEnd = () => act(async () => fireEvent(getList(), 'endReached'));
+const fireEndReached = () => act(async () => fireEvent(getList(), 'endReached'));
 
 async function waitForRowCount(rowCount: number) {
   await waitFor(() => expect(listIds()).toHaveLength(rowCount));
@@ -21,7 +21,7 @@ async function renderPages(pageCount: number) {
   const app = await renderOnFakeServer(<HistoryScreen />, { scenario: 'long-history' });
   await waitForRowCount(PAGE_SIZE);
   for (let loadedCount = 2; loadedCount <= pageCount; loadedCount++) {
-    await reachEnd();
+    await fireEndReached();
     await waitForRowCount(loadedCount * PAGE_SIZE);
   }
   return app;
@@ -64,7 +64,7 @@ test('paging after live events leaves no gap and no repeat', async () => {
   await addEntries(app, 3);
   await waitForRowCount(103);
 
-  await reachEnd();
+  await fireEndReached();
 
   await waitFor(() => expect(listIds()).toEqual(listServerIds(app).slice(0, 153)));
 });
@@ -81,7 +81,7 @@ test('a live event during a page request loses neither', async () => {
   const app = await renderPages(1);
   app.fakeServer.delayMs = 100;
 
-  await reachEnd();
+  await fireEndReached();
   await addEntries(app, 1);
 
   await waitFor(() => expect(listIds().slice(0, 100)).toEqual(listServerIds(app).slice(0, 100)));
@@ -92,7 +92,7 @@ test('a page request during a live refetch loses neither', async () => {
   app.fakeServer.delayMs = 100;
 
   await addEntries(app, 1);
-  await reachEnd();
+  await fireEndReached();
 
   await waitFor(() => expect(listIds()).toEqual(listServerIds(app).slice(0, 100)));
 });
@@ -100,11 +100,11 @@ test('a page request during a live refetch loses neither', async () => {
 test('Retry loads an older page that failed', async () => {
   const { fakeServer } = await renderPages(1);
   fakeServer.faults = [{ kind: 'fail', target: '/history' }];
-  await reachEnd();
+  await fireEndReached();
   await screen.findByText("Couldn't load older activity.");
 
   fakeServer.faults = [];
-  await press('button', 'Retry');
+  await pressControl('button', 'Retry');
 
   await waitFor(() => expect(listIds()).toHaveLength(100));
 });

@@ -17,8 +17,8 @@ import { router } from '../../../testing/stubRouter';
 import { createPendingResponse, type Routes } from '../../../testing/stubServer';
 import { HomeScreen } from '../HomeScreen';
 
-const ENTRANCES = 'GET /api/v1/entrances';
-const MEMBERSHIPS = 'GET /api/v1/memberships';
+const ENTRANCES_ROUTE = 'GET /api/v1/entrances';
+const MEMBERSHIPS_ROUTE = 'GET /api/v1/memberships';
 const OFFLINE_BANNER = "Offline — can't open entrances";
 
 const secondMembership = buildMembership({
@@ -32,13 +32,16 @@ const findOpenButton = () => screen.findByRole('button', { name: 'Open Main gate
 
 describe('entrance list', () => {
   test('shows a skeleton while loading', async () => {
-    await renderHome({ [ENTRANCES]: createPendingResponse });
+    await renderHome({ [ENTRANCES_ROUTE]: createPendingResponse });
 
     expect(await screen.findByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
   });
 
   test('paints from the cache before any request returns', async () => {
-    const routes = { [ENTRANCES]: createPendingResponse, [MEMBERSHIPS]: createPendingResponse };
+    const routes = {
+      [ENTRANCES_ROUTE]: createPendingResponse,
+      [MEMBERSHIPS_ROUTE]: createPendingResponse,
+    };
     installServices({ routes: { ...routes, 'GET /api/v1/me': createPendingResponse } });
     queryClient.setQueryData(membershipsQuery.queryKey, [buildMembership()], { updatedAt: 1 });
     queryClient.setQueryData(['entrances'], buildEntrances(), { updatedAt: 1 });
@@ -50,22 +53,26 @@ describe('entrance list', () => {
   });
 
   test('omits entrances outside the grant', async () => {
-    await renderHome({ [MEMBERSHIPS]: [buildMembership({ entranceIds: ['entrance-gate'] })] });
+    await renderHome({
+      [MEMBERSHIPS_ROUTE]: [buildMembership({ entranceIds: ['entrance-gate'] })],
+    });
 
     await findOpenButton();
     expect(screen.queryByText('Lobby door')).toBeNull();
   });
 
   test('says whom to ask when the grant is empty', async () => {
-    await renderHome({ [ENTRANCES]: [] });
+    await renderHome({ [ENTRANCES_ROUTE]: [] });
 
     expect(await screen.findByText(/Ask your property manager/)).toBeOnTheScreen();
   });
 
   test('loads on Retry after a server error', async () => {
-    const { routes } = await renderHome({ [ENTRANCES]: buildErrorResponse(500, 'internal_error') });
+    const { routes } = await renderHome({
+      [ENTRANCES_ROUTE]: buildErrorResponse(500, 'internal_error'),
+    });
     const retryButton = await screen.findByRole('button', { name: 'Retry' });
-    routes[ENTRANCES] = buildEntrances();
+    routes[ENTRANCES_ROUTE] = buildEntrances();
 
     fireEvent.press(retryButton);
 
@@ -90,8 +97,8 @@ describe('entrance list', () => {
   test('shows a newly granted entrance after a memberships event', async () => {
     const { emitEvent, routes } = await renderHome();
     await findOpenButton();
-    routes[MEMBERSHIPS] = [buildMembership({ entranceIds: ['entrance-roof'] })];
-    routes[ENTRANCES] = [buildEntrance({ id: 'entrance-roof', name: 'Roof door' })];
+    routes[MEMBERSHIPS_ROUTE] = [buildMembership({ entranceIds: ['entrance-roof'] })];
+    routes[ENTRANCES_ROUTE] = [buildEntrance({ id: 'entrance-roof', name: 'Roof door' })];
 
     await emitEvent({ type: 'data_changed', resource: 'memberships' });
 
@@ -103,8 +110,8 @@ describe('property switcher', () => {
   async function switchToPineRidge() {
     const pineGate = buildEntrance({ id: 'entrance-pine', name: 'Pine gate' });
     await renderHome({
-      [MEMBERSHIPS]: [buildMembership(), secondMembership],
-      [ENTRANCES]: [...buildEntrances(), pineGate],
+      [MEMBERSHIPS_ROUTE]: [buildMembership(), secondMembership],
+      [ENTRANCES_ROUTE]: [...buildEntrances(), pineGate],
     });
     fireEvent.press(await screen.findByRole('button', { name: 'Switch property: Cedar Court' }));
     fireEvent.press(screen.getByRole('radio', { name: /Pine Ridge/ }));
@@ -173,7 +180,7 @@ describe('Do Not Disturb', () => {
 
   async function pressSwitch(response: Routes[string]) {
     const app = await renderHome({
-      [MEMBERSHIPS]: [buildMembership({ dnd })],
+      [MEMBERSHIPS_ROUTE]: [buildMembership({ dnd })],
       'PUT /api/v1/dnd': response,
     });
     fireEvent.press(await screen.findByRole('switch', { name: 'Do Not Disturb' }));
@@ -181,7 +188,7 @@ describe('Do Not Disturb', () => {
   }
 
   test('shows the schedule', async () => {
-    await renderHome({ [MEMBERSHIPS]: [buildMembership({ dnd })] });
+    await renderHome({ [MEMBERSHIPS_ROUTE]: [buildMembership({ dnd })] });
 
     expect(await screen.findByText(/Scheduled 10:00 PM – 7:00 AM/)).toBeOnTheScreen();
   });
@@ -250,7 +257,7 @@ describe("calls can't ring banner", () => {
 
 test('a pending invitation links to the invitations screen', async () => {
   await renderHome({
-    [MEMBERSHIPS]: [buildMembership(), { ...secondMembership, status: 'invited' }],
+    [MEMBERSHIPS_ROUTE]: [buildMembership(), { ...secondMembership, status: 'invited' }],
   });
 
   fireEvent.press(await screen.findByRole('button', { name: /1 invitation/ }));

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { press, renderOnFakeServer } from '../../../testing/renderOnFakeServer';
+import { pressControl, renderOnFakeServer } from '../../../testing/renderOnFakeServer';
 import { HomeScreen } from '../HomeScreen';
 
 test('lists the three newest entries of the selected property', async () => {
@@ -18,7 +18,7 @@ test('lists the three newest entries of the selected property', async () => {
 test('opens the details of an entry', async () => {
   await renderOnFakeServer(<HomeScreen />);
 
-  await press('button', /Answered/);
+  await pressControl('button', /Answered/);
 
   expect(await screen.findByText('Call length')).toBeOnTheScreen();
 });

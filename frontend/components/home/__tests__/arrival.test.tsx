@@ -11,7 +11,7 @@ import { HomeScreen } from '../HomeScreen';
 
 const NEAR_LOBBY = { lat: 40.713481, lng: -74.006013 };
 const NEAR_GATE = { lat: 40.7127, lng: -74.006 };
-const FAR_AWAY = { lat: 40.75, lng: -74.006 };
+const OUT_OF_RANGE_POSITION = { lat: 40.75, lng: -74.006 };
 const LOBBY_BUTTON = { name: 'Open nearby entrance: Lobby door' };
 
 async function renderAt(position: Coordinates, unlockResponse: Routes[string] = null) {
@@ -43,7 +43,7 @@ test('the list keeps its order while an entrance is pinned', async () => {
 });
 
 test('nothing is pinned far from the property', async () => {
-  await renderAt(FAR_AWAY);
+  await renderAt(OUT_OF_RANGE_POSITION);
 
   expect(screen.queryByRole('button', { name: /nearby entrance/ })).toBeNull();
 });

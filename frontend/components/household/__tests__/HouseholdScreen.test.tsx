@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildInvite, buildMember } from '../../../../dev/fake-server/builders';
 import { HOUR_MS } from '../../../../dev/fake-server/time';
-import { press, renderOnFakeServer } from '../../../testing/renderOnFakeServer';
+import { pressControl, renderOnFakeServer } from '../../../testing/renderOnFakeServer';
 import { HouseholdScreen } from '../HouseholdScreen';
 
 beforeEach(() => jest.useFakeTimers());
@@ -23,7 +23,7 @@ test('Retry loads the household after a failure', async () => {
   await screen.findByText("Couldn't load this");
 
   fakeServer.faults = [];
-  await press('button', 'Retry');
+  await pressControl('button', 'Retry');
 
   expect(await screen.findByText('Sam (you)')).toBeOnTheScreen();
 });

@@ -1,19 +1,19 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { press, renderOnFakeServer } from '../../../testing/renderOnFakeServer';
+import { pressControl, renderOnFakeServer } from '../../../testing/renderOnFakeServer';
 import { HouseholdScreen } from '../HouseholdScreen';
 
 const INVITE_ROUTE = 'POST /household/invites';
 const LIMIT_MESSAGE = /A household can have up to 6 members/;
 
 async function typeEmail(email: string) {
-  await press('button', 'Invite');
+  await pressControl('button', 'Invite');
   fireEvent.changeText(screen.getByLabelText('Their e-mail'), email);
 }
 
 async function sendInvite(email: string) {
   await typeEmail(email);
-  await press('button', 'Send invite');
+  await pressControl('button', 'Send invite');
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -32,8 +32,8 @@ test('the request has the normalized address and the chosen language', async () 
   const { listRequests } = await renderOnFakeServer(<HouseholdScreen />);
   await typeEmail(' Kim@Example.com ');
 
-  await press('radio', 'Français');
-  await press('button', 'Send invite');
+  await pressControl('radio', 'Français');
+  await pressControl('button', 'Send invite');
 
   await screen.findByText('Invite sent to kim@example.com');
   expect(listRequests(INVITE_ROUTE).map(({ body }) => body)).toEqual([
@@ -63,8 +63,8 @@ test('the typed address survives closing the sheet', async () => {
   await renderOnFakeServer(<HouseholdScreen />);
   await typeEmail('kim@example.com');
 
-  await press('button', 'Close');
-  await press('button', 'Invite');
+  await pressControl('button', 'Close');
+  await pressControl('button', 'Invite');
 
   expect(screen.getByLabelText('Their e-mail')).toHaveDisplayValue('kim@example.com');
 });
@@ -72,7 +72,7 @@ test('the typed address survives closing the sheet', async () => {
 test('at six members the sheet explains the limit before anything is typed', async () => {
   await renderOnFakeServer(<HouseholdScreen />, { scenario: 'full' });
 
-  await press('button', 'Invite');
+  await pressControl('button', 'Invite');
 
   expect(screen.getByText(LIMIT_MESSAGE)).toBeOnTheScreen();
 });
@@ -88,27 +88,27 @@ test('a seventh invite is refused with the limit', async () => {
 
 test('resending renews an expired invite', async () => {
   await renderOnFakeServer(<HouseholdScreen />);
-  await press('button', /Options for jo@example.com/);
+  await pressControl('button', /Options for jo@example.com/);
 
-  await press('button', 'Resend invite');
+  await pressControl('button', 'Resend invite');
 
   expect(await screen.findByText('Expires in 7 days')).toBeOnTheScreen();
 });
 
 test('resending an expired invite in a full household explains the limit', async () => {
   await renderOnFakeServer(<HouseholdScreen />, { scenario: 'full' });
-  await press('button', /Options for jo@example.com/);
+  await pressControl('button', /Options for jo@example.com/);
 
-  await press('button', 'Resend invite');
+  await pressControl('button', 'Resend invite');
 
   expect(await screen.findByText(LIMIT_MESSAGE)).toBeOnTheScreen();
 });
 
 test('a cancelled invite leaves the list', async () => {
   await renderOnFakeServer(<HouseholdScreen />);
-  await press('button', /Options for alex@example.com/);
+  await pressControl('button', /Options for alex@example.com/);
 
-  await press('button', 'Cancel invite');
+  await pressControl('button', 'Cancel invite');
 
   await waitFor(() => expect(screen.queryByText('alex@example.com')).toBeNull());
 });

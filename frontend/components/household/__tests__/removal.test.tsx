@@ -1,12 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import type { Fault } from '../../../../dev/fake-server/createFakeServer';
-import { press, renderOnFakeServer } from '../../../testing/renderOnFakeServer';
+import { pressControl, renderOnFakeServer } from '../../../testing/renderOnFakeServer';
 import { HouseholdScreen } from '../HouseholdScreen';
 
 async function openDialog(name: string) {
-  await press('button', new RegExp(`Options for ${name}`));
-  await press('button', 'Remove from household');
+  await pressControl('button', new RegExp(`Options for ${name}`));
+  await pressControl('button', 'Remove from household');
 }
 
 async function renderDialog(name: string, faults: Fault[] = []) {
@@ -39,7 +39,7 @@ test('a member without passes gets no choice about them', async () => {
 test('removal keeps the passes by default', async () => {
   const { listRevokedLabels } = await renderDialog('Robin');
 
-  await press('button', 'Remove');
+  await pressControl('button', 'Remove');
 
   await waitFor(() => expect(screen.queryByText('robin@example.com')).toBeNull());
   expect(listRevokedLabels()).toEqual([]);
@@ -48,8 +48,8 @@ test('removal keeps the passes by default', async () => {
 test('removal revokes the passes when the holder chooses so', async () => {
   const { listRevokedLabels } = await renderDialog('Robin');
 
-  await press('radio', 'Revoke them');
-  await press('button', 'Remove and revoke');
+  await pressControl('radio', 'Revoke them');
+  await pressControl('button', 'Remove and revoke');
 
   await screen.findByText('Robin was removed');
   expect(listRevokedLabels()).toEqual(['Dog walker', 'Birthday party']);
@@ -58,15 +58,15 @@ test('removal revokes the passes when the holder chooses so', async () => {
 test('Cancel removes nobody', async () => {
   const { listRequests } = await renderDialog('Robin');
 
-  await press('button', 'Cancel');
+  await pressControl('button', 'Cancel');
 
   expect(listRequests('DELETE /household/member-robin')).toEqual([]);
 });
 
 test('a cancelled choice to revoke does not carry over', async () => {
   await renderDialog('Robin');
-  await press('radio', 'Revoke them');
-  await press('button', 'Cancel');
+  await pressControl('radio', 'Revoke them');
+  await pressControl('button', 'Cancel');
 
   await openDialog('Robin');
 
@@ -76,7 +76,7 @@ test('a cancelled choice to revoke does not carry over', async () => {
 test('a failed removal stays in the dialog with its error', async () => {
   await renderDialog('Robin', [{ kind: 'fail', target: 'DELETE /household' }]);
 
-  await press('button', 'Remove');
+  await pressControl('button', 'Remove');
 
   expect(await screen.findByText(/Lintel is unavailable/)).toBeOnTheScreen();
   expect(screen.getByText('Remove Robin?')).toBeOnTheScreen();

@@ -10,7 +10,7 @@ test('a call has its screen after a render error', async () => {
   const harness = await startCallHarness();
   render(<RenderFailureScreen error={new Error('Render failed')} retry={jest.fn()} />);
 
-  await harness.ring();
+  await harness.emitRingEvent();
 
   expect(screen.getByRole('button', { name: 'Accept' })).toBeOnTheScreen();
 });

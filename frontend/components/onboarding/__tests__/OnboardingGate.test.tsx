@@ -12,7 +12,7 @@ import { createPendingResponse, type Routes } from '../../../testing/stubServer'
 import { Text } from '../../ui';
 import { OnboardingGate } from '../OnboardingGate';
 
-const MEMBERSHIPS = 'GET /api/v1/memberships';
+const MEMBERSHIPS_ROUTE = 'GET /api/v1/memberships';
 const NO_PROPERTY = 'No property linked yet — ask your property manager.';
 
 const invitation = buildMembership({ id: 'invitation', status: 'invited', invitedByName: 'Robin' });
@@ -32,13 +32,13 @@ async function pressButton(name: string) {
 
 describe('before memberships have loaded', () => {
   test('shows a skeleton', async () => {
-    await renderGate({ [MEMBERSHIPS]: createPendingResponse });
+    await renderGate({ [MEMBERSHIPS_ROUTE]: createPendingResponse });
 
     expect(screen.getByRole('progressbar')).toBeOnTheScreen();
   });
 
   test('shows Retry after a server error, not the unlinked screen', async () => {
-    await renderGate({ [MEMBERSHIPS]: buildErrorResponse(500, 'internal_error') });
+    await renderGate({ [MEMBERSHIPS_ROUTE]: buildErrorResponse(500, 'internal_error') });
 
     expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
     expect(screen.queryByText(NO_PROPERTY)).toBeNull();
@@ -53,16 +53,16 @@ describe('before memberships have loaded', () => {
 
 describe('without a membership', () => {
   test('names the address to invite', async () => {
-    await renderGate({ [MEMBERSHIPS]: [] });
+    await renderGate({ [MEMBERSHIPS_ROUTE]: [] });
 
     expect(await screen.findByText(NO_PROPERTY)).toBeOnTheScreen();
     expect(await screen.findByText(/sam@example.com/)).toBeOnTheScreen();
   });
 
   test('shows an invitation as soon as it arrives', async () => {
-    const { routes, emitEvent } = await renderGate({ [MEMBERSHIPS]: [] });
+    const { routes, emitEvent } = await renderGate({ [MEMBERSHIPS_ROUTE]: [] });
     await screen.findByText(NO_PROPERTY);
-    routes[MEMBERSHIPS] = [invitation];
+    routes[MEMBERSHIPS_ROUTE] = [invitation];
 
     await emitEvent({ type: 'data_changed', resource: 'memberships' });
 
@@ -70,7 +70,7 @@ describe('without a membership', () => {
   });
 
   test('can sign out', async () => {
-    await renderGate({ [MEMBERSHIPS]: [], 'POST /api/v1/auth/sign-out': null });
+    await renderGate({ [MEMBERSHIPS_ROUTE]: [], 'POST /api/v1/auth/sign-out': null });
 
     await pressButton('Sign out');
 
@@ -79,12 +79,12 @@ describe('without a membership', () => {
 });
 
 describe('with an invitation', () => {
-  const ACCEPT = 'POST /api/v1/memberships/invitation/accept';
+  const ACCEPT_ROUTE = 'POST /api/v1/memberships/invitation/accept';
 
   test('accepting opens the tabs', async () => {
     await renderGate({
-      [MEMBERSHIPS]: [invitation],
-      [ACCEPT]: { ...invitation, status: 'active' },
+      [MEMBERSHIPS_ROUTE]: [invitation],
+      [ACCEPT_ROUTE]: { ...invitation, status: 'active' },
     });
 
     await pressButton('Accept invitation to Cedar Court');
@@ -94,7 +94,7 @@ describe('with an invitation', () => {
 
   test('accepting an expired one explains the failure', async () => {
     const response = buildErrorResponse(409, 'invite_expired');
-    await renderGate({ [MEMBERSHIPS]: [invitation], [ACCEPT]: response });
+    await renderGate({ [MEMBERSHIPS_ROUTE]: [invitation], [ACCEPT_ROUTE]: response });
 
     await pressButton('Accept invitation to Cedar Court');
 
@@ -103,8 +103,8 @@ describe('with an invitation', () => {
 
   test('declining after the confirmation shows the unlinked screen', async () => {
     const routes: Routes = {
-      [MEMBERSHIPS]: [invitation],
-      'POST /api/v1/memberships/invitation/decline': () => void (routes[MEMBERSHIPS] = []),
+      [MEMBERSHIPS_ROUTE]: [invitation],
+      'POST /api/v1/memberships/invitation/decline': () => void (routes[MEMBERSHIPS_ROUTE] = []),
     };
     await renderGate(routes);
     await pressButton('Decline invitation to Cedar Court');
@@ -115,7 +115,7 @@ describe('with an invitation', () => {
   });
 
   test('a user with a property can decide later', async () => {
-    await renderGate({ [MEMBERSHIPS]: [buildMembership(), invitation] });
+    await renderGate({ [MEMBERSHIPS_ROUTE]: [buildMembership(), invitation] });
 
     await pressButton('Decide later');
 

@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { createState } from '../../../../dev/fake-server/scenarios';
 import { useOpenedMessageStore } from '../../../stores/openedMessage';
 import { buildUnlockEvent } from '../../../testing/fixtures';
-import { press, renderOnFakeServer } from '../../../testing/renderOnFakeServer';
+import { pressControl, renderOnFakeServer } from '../../../testing/renderOnFakeServer';
 import { renderScreen } from '../../../testing/renderScreen';
 import { waitForTapGuard } from '../../../testing/tapGuard';
 import { GuestArrivalPrompt } from '../GuestArrivalPrompt';
@@ -24,7 +24,7 @@ async function renderWaitingGuest(guestArrivals = [arrival]) {
 
 async function pressAction(name: string) {
   await waitForTapGuard();
-  await press('button', name);
+  await pressControl('button', name);
 }
 
 test.each([
@@ -53,7 +53,7 @@ test('a tap just after the prompt appears admits nobody', async () => {
   jest.useFakeTimers();
   const { listRequests } = await renderWaitingGuest();
 
-  await press('button', 'Let them in');
+  await pressControl('button', 'Let them in');
   await act(() => jest.advanceTimersByTimeAsync(1000));
 
   expect(listRequests(`POST /guest-arrivals/${arrival.id}/admit`)).toEqual([]);

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { usePreventRemove } from 'expo-router/react-navigation';
 
 import { buildEntrance } from '../../../testing/fixtures';
-import { press, renderOnFakeServer } from '../../../testing/renderOnFakeServer';
+import { pressControl, renderOnFakeServer } from '../../../testing/renderOnFakeServer';
 import { navigation, router } from '../../../testing/stubRouter';
 import { NewPassScreen } from '../NewPassScreen';
 
@@ -27,7 +27,7 @@ async function renderForm(
     listKeys: () =>
       app.listRequests('POST /passes').map(({ headers }) => headers.get('Idempotency-Key')),
     async savePass() {
-      await press('button', /^Create/);
+      await pressControl('button', /^Create/);
       await waitFor(() => expect(router.replace).toHaveBeenCalled());
       return app.fakeServer.state.passes[0]!;
     },
@@ -36,13 +36,13 @@ async function renderForm(
 
 /** Opens the row's picker, chooses a value and closes it. */
 async function pickValue(title: RegExp, getValue: (props: Record<string, Date>) => number) {
-  await press('button', title);
+  await pressControl('button', title);
   const picker = screen.getByTestId('date-time-picker');
   await act(async () => fireEvent(picker, 'change', new Date(getValue(picker.props))));
-  await press('button', title);
+  await pressControl('button', title);
 }
 
-async function attemptToLeave() {
+async function triggerBackNavigation() {
   const [isPrevented, onPrevented] = jest.mocked(usePreventRemove).mock.lastCall!;
   if (isPrevented) await act(async () => onPrevented({ data: { action: BACK_ACTION } }));
   return isPrevented;
@@ -72,7 +72,7 @@ test('the counter counts an emoji once', async () => {
 test('an empty label shows its error and sends nothing', async () => {
   const { listKeys } = await renderForm({}, '');
 
-  await press('button', 'Create pass');
+  await pressControl('button', 'Create pass');
 
   expect(await screen.findByText('Say who this pass is for.')).toBeOnTheScreen();
   expect(listKeys()).toEqual([]);
@@ -81,7 +81,7 @@ test('an empty label shows its error and sends nothing', async () => {
 test('an entrance without a keypad is unavailable for a PIN, with the reason', async () => {
   await renderForm({ state: { entrances: [buildEntrance({ hasKeypad: false })] } });
 
-  await press('radio', 'PIN');
+  await pressControl('radio', 'PIN');
 
   expect(screen.getByRole('checkbox', { name: 'Main gate' })).toBeDisabled();
   expect(screen.getByText('No keypad to type a PIN: Main gate.')).toBeOnTheScreen();
@@ -89,7 +89,7 @@ test('an entrance without a keypad is unavailable for a PIN, with the reason', a
 
 test('a use limit of 51 shows its error', async () => {
   await renderForm();
-  await press('button', /Use limit/);
+  await pressControl('button', /Use limit/);
 
   await typeText('Number of uses (1–50)', '51');
 
@@ -99,7 +99,7 @@ test('a use limit of 51 shows its error', async () => {
 test("the picker is in the property's time zone", async () => {
   await renderForm();
 
-  await press('button', /Ends/);
+  await pressControl('button', /Ends/);
 
   expect(screen.getByTestId('date-time-picker')).toHaveProp('timeZone', 'America/New_York');
 });
@@ -123,7 +123,7 @@ test('90 days and one minute shows the latest possible end', async () => {
 
 test('a weekly pass may cross midnight', async () => {
   const { savePass } = await renderForm();
-  await press('switch', 'Repeat weekly');
+  await pressControl('switch', 'Repeat weekly');
   await act(async () => fireEvent.press(screen.getByRole('checkbox', { name: 'Tuesday' })));
   await pickValue(/^From/, () => Date.parse('2000-01-01T22:00Z'));
   await pickValue(/^To/, () => Date.parse('2000-01-01T06:00Z'));
@@ -144,16 +144,16 @@ test('a double tap on Create sends one idempotency key', async () => {
 });
 
 describe('after a failed save', () => {
-  async function failToSave() {
+  async function submitWithServerError() {
     const form = await renderForm({ faults: [{ kind: 'fail', target: 'POST /passes' }] });
-    await press('button', 'Create pass');
+    await pressControl('button', 'Create pass');
     await screen.findByText(/try again/i);
     form.fakeServer.faults.length = 0;
     return form;
   }
 
   test('saving again keeps the input and the idempotency key', async () => {
-    const { savePass, listKeys } = await failToSave();
+    const { savePass, listKeys } = await submitWithServerError();
 
     const { label } = await savePass();
 
@@ -162,7 +162,7 @@ describe('after a failed save', () => {
   });
 
   test('changed input gets a new idempotency key', async () => {
-    const { savePass, listKeys } = await failToSave();
+    const { savePass, listKeys } = await submitWithServerError();
     await typeText('Who is it for?', 'Electrician');
 
     await savePass();
@@ -174,15 +174,15 @@ describe('after a failed save', () => {
 test('an untouched form closes without a question', async () => {
   await renderForm({}, '');
 
-  expect(await attemptToLeave()).toBe(false);
+  expect(await triggerBackNavigation()).toBe(false);
 });
 
 test('typed text is discarded only after confirmation', async () => {
   await renderForm();
-  await attemptToLeave();
+  await triggerBackNavigation();
   expect(navigation.dispatch).not.toHaveBeenCalled();
 
-  await press('button', 'Discard');
+  await pressControl('button', 'Discard');
 
   expect(navigation.dispatch).toHaveBeenCalledWith(BACK_ACTION);
 });

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
 import { buildHistoryEntry, buildPass } from '../../../../dev/fake-server/builders';
-import { press, renderOnFakeServer } from '../../../testing/renderOnFakeServer';
+import { pressControl, renderOnFakeServer } from '../../../testing/renderOnFakeServer';
 import { router } from '../../../testing/stubRouter';
 import { PassScreen } from '../PassScreen';
 
@@ -31,7 +31,7 @@ async function renderPass(
 test('a label with markup, quotes and an emoji stays text', async () => {
   await renderPass({ label: '<b>Zoë</b> "=1+1" 🎉' });
 
-  await press('button', 'Revoke pass');
+  await pressControl('button', 'Revoke pass');
 
   expect(screen.getByText('<b>Zoë</b> "=1+1" 🎉')).toBeOnTheScreen();
   expect(screen.getByText('Revoke “<b>Zoë</b> "=1+1" 🎉”?')).toBeOnTheScreen();
@@ -46,7 +46,7 @@ test('a PIN is read out digit by digit', async () => {
 test('Copy PIN copies the digits without a space', async () => {
   await renderPass({ kind: 'pin' });
 
-  await press('button', 'Copy PIN');
+  await pressControl('button', 'Copy PIN');
 
   expect(setStringAsync).toHaveBeenCalledWith('482913');
 });
@@ -54,7 +54,7 @@ test('Copy PIN copies the digits without a space', async () => {
 test('the shared text has the unit, the PIN, the entrances and the link', async () => {
   const { services } = await renderPass({ kind: 'pin' });
 
-  await press('button', 'Share with guest');
+  await pressControl('button', 'Share with guest');
 
   expect(jest.mocked(services.sharing.shareText).mock.lastCall?.[0].split('\n')).toEqual([
     'Your PIN for Cedar Court, Unit 4B: 482913',
@@ -70,7 +70,7 @@ test("the image is shared in the app's language", async () => {
     { language: 'fr' },
   );
 
-  await press('button', 'Partager l’image');
+  await pressControl('button', 'Partager l’image');
 
   expect(services.sharing.shareImage).toHaveBeenCalledWith('https://lintel.test/qr.png?lang=fr');
 });
@@ -78,7 +78,7 @@ test("the image is shared in the app's language", async () => {
 test("Add to Wallet opens the link of the phone's own wallet", async () => {
   const { services } = await renderPass(WALLET_URLS);
 
-  await press('button', 'Add to Apple Wallet');
+  await pressControl('button', 'Add to Apple Wallet');
 
   expect(services.sharing.openWallet).toHaveBeenCalledWith(`${WALLET_URLS.appleWalletUrl}?lang=en`);
 });
@@ -103,9 +103,9 @@ test("the activity lists only this pass's uses", async () => {
 test('a revoked pass loses its QR code and its Share button', async () => {
   await renderPass();
   expect(screen.getByLabelText('QR code of this pass')).toBeOnTheScreen();
-  await press('button', 'Revoke pass');
+  await pressControl('button', 'Revoke pass');
 
-  await press('button', 'Revoke');
+  await pressControl('button', 'Revoke');
 
   expect(await screen.findByText('Revoked')).toBeOnTheScreen();
   expect(screen.queryByLabelText('QR code of this pass')).toBeNull();
@@ -114,18 +114,18 @@ test('a revoked pass loses its QR code and its Share button', async () => {
 
 test('cancelling the confirmation revokes nothing', async () => {
   const { listRequests } = await renderPass();
-  await press('button', 'Revoke pass');
+  await pressControl('button', 'Revoke pass');
 
-  await press('button', 'Cancel');
+  await pressControl('button', 'Cancel');
 
   expect(listRequests('POST /passes/one/revoke')).toEqual([]);
 });
 
 test('a failed revocation is shown and the pass stays active', async () => {
   await renderPass({}, { faults: [{ kind: 'fail', target: 'POST /passes' }] });
-  await press('button', 'Revoke pass');
+  await pressControl('button', 'Revoke pass');
 
-  await press('button', 'Revoke');
+  await pressControl('button', 'Revoke');
 
   expect(await screen.findByText(/try again/i)).toBeOnTheScreen();
   expect(screen.getByText('Active')).toBeOnTheScreen();
@@ -148,7 +148,7 @@ test('a pass whose code the server withholds says who can share it', async () =>
 test('an ended pass offers to invite the guest again', async () => {
   await renderPass({ status: 'expired' });
 
-  await press('button', 'Invite again');
+  await pressControl('button', 'Invite again');
 
   expect(router.replace).toHaveBeenCalledWith('/passes/new?templateId=one');
 });

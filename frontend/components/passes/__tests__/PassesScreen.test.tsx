@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildPass } from '../../../../dev/fake-server/builders';
 import { getTimestamp, HOUR_MS } from '../../../../dev/fake-server/time';
 import { returnToForeground } from '../../../testing/appState';
-import { press, renderOnFakeServer } from '../../../testing/renderOnFakeServer';
+import { pressControl, renderOnFakeServer } from '../../../testing/renderOnFakeServer';
 import { router } from '../../../testing/stubRouter';
 import { PassesScreen } from '../PassesScreen';
 
@@ -32,7 +32,7 @@ test('a skeleton shows while the list loads', async () => {
 test('the empty list leads to the form', async () => {
   await renderOnFakeServer(<PassesScreen />, { state: { passes: [] } });
 
-  await press('button', 'Create a pass');
+  await pressControl('button', 'Create a pass');
 
   expect(router.navigate).toHaveBeenCalledWith('/passes/new');
 });
@@ -44,7 +44,7 @@ test('Retry loads the list after a failure', async () => {
   await screen.findByText("Couldn't load this");
   fakeServer.faults.length = 0;
 
-  await press('button', 'Retry');
+  await pressControl('button', 'Retry');
 
   expect(await screen.findByText('Plumber')).toBeOnTheScreen();
 });
@@ -86,7 +86,7 @@ test('offline, a pass that ended while the app was suspended shows as expired', 
 test('one tap creates a delivery PIN and opens it', async () => {
   const { fakeServer } = await renderOnFakeServer(<PassesScreen />);
 
-  await press('button', 'Get a delivery PIN');
+  await pressControl('button', 'Get a delivery PIN');
 
   await screen.findByText('Delivery');
   expect(router.navigate).toHaveBeenCalledWith(`/passes/${fakeServer.state.passes[0]?.id}`);
@@ -134,12 +134,12 @@ test('a retry after a lost connection sends the same idempotency key', async () 
   const { listRequests, setOnline } = await renderOnFakeServer(<PassesScreen />, {
     faults: [{ kind: 'drop', target: 'POST /passes/delivery' }],
   });
-  await press('button', 'Get a delivery PIN');
+  await pressControl('button', 'Get a delivery PIN');
   await act(() => jest.advanceTimersByTimeAsync(1000));
   await setOnline(false);
   await setOnline(true);
 
-  await press('button', 'Get a delivery PIN');
+  await pressControl('button', 'Get a delivery PIN');
   await act(() => jest.advanceTimersByTimeAsync(1000));
 
   const keys = listRequests('POST /passes/delivery').map(({ headers }) =>
@@ -150,10 +150,10 @@ test('a retry after a lost connection sends the same idempotency key', async () 
 
 test('a delivery PIN opens only the chosen entrances', async () => {
   const { fakeServer } = await renderOnFakeServer(<PassesScreen />);
-  await press('button', 'Choose entrances for the delivery');
+  await pressControl('button', 'Choose entrances for the delivery');
   fireEvent.press(screen.getByRole('checkbox', { name: 'Garage' }));
 
-  await press('button', 'Create PIN');
+  await pressControl('button', 'Create PIN');
 
   await screen.findByText('Delivery');
   expect(fakeServer.state.passes[0]?.entranceNames).toEqual(['Main gate', 'Lobby door']);

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { useSessionStore } from '../../../stores/session';
-import { press, renderOnFakeServer } from '../../../testing/renderOnFakeServer';
+import { pressControl, renderOnFakeServer } from '../../../testing/renderOnFakeServer';
 import { DeleteDataScreen } from '../DeleteDataScreen';
 
 beforeEach(() => jest.useFakeTimers());
@@ -32,8 +32,8 @@ test('deletion is not offered while the memberships are unknown', async () => {
 test('declining the confirmation sends nothing', async () => {
   const { listRequests } = await renderOnFakeServer(<DeleteDataScreen />);
 
-  await press('button', 'Delete my data');
-  await press('button', 'Keep my account');
+  await pressControl('button', 'Delete my data');
+  await pressControl('button', 'Keep my account');
 
   expect(listRequests('POST /deletion-requests')).toEqual([]);
 });
@@ -43,8 +43,8 @@ test.each(['holder', 'unlinked'] as const)(
   async (scenario) => {
     await renderOnFakeServer(<DeleteDataScreen />, { scenario });
 
-    await press('button', 'Delete my data');
-    await press('button', 'Delete for good');
+    await pressControl('button', 'Delete my data');
+    await pressControl('button', 'Delete for good');
 
     expect(await screen.findByText(/Your data is being deleted/)).toBeOnTheScreen();
     expect(useSessionStore.getState().status).toBe('signedOut');
@@ -54,8 +54,8 @@ test.each(['holder', 'unlinked'] as const)(
 test('a failed deletion keeps the session and shows the error', async () => {
   await renderOnFakeServer(<DeleteDataScreen />, { faults: [{ kind: 'fail', target: 'POST' }] });
 
-  await press('button', 'Delete my data');
-  await press('button', 'Delete for good');
+  await pressControl('button', 'Delete my data');
+  await pressControl('button', 'Delete for good');
 
   expect(await screen.findByText(/Lintel is unavailable/)).toBeOnTheScreen();
   expect(useSessionStore.getState().status).toBe('signedIn');

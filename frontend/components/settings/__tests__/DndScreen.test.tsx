@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildMembership, buildProperty } from '../../../testing/fixtures';
-import { press, renderOnFakeServer } from '../../../testing/renderOnFakeServer';
+import { pressControl, renderOnFakeServer } from '../../../testing/renderOnFakeServer';
 import { DndScreen } from '../DndScreen';
 
 function renderScheduled(timezone = 'America/New_York') {
@@ -33,7 +33,7 @@ test('an account with no membership is told what to do', async () => {
 test('the schedule starts as 22:00 to 07:00, for that membership only', async () => {
   const { fakeServer } = await renderOnFakeServer(<DndScreen />, { scenario: 'two-properties' });
 
-  await press('switch', 'Schedule');
+  await pressControl('switch', 'Schedule');
 
   await waitFor(() =>
     expect(fakeServer.state.memberships.map(({ dnd }) => dnd)).toMatchObject([
@@ -63,7 +63,7 @@ test("a property in the phone's time zone is not labelled", async () => {
 
 test('a picked time is saved unconverted', async () => {
   const { fakeServer } = await renderScheduled('Pacific/Chatham');
-  await press('button', /Until/);
+  await pressControl('button', /Until/);
 
   await pickTime('06:30');
 
@@ -72,7 +72,7 @@ test('a picked time is saved unconverted', async () => {
 
 test('equal ends are refused and not sent', async () => {
   const { listRequests } = await renderScheduled();
-  await press('button', /Until/);
+  await pressControl('button', /Until/);
 
   await pickTime('22:00');
 
@@ -82,7 +82,7 @@ test('equal ends are refused and not sent', async () => {
 
 test('correcting equal ends saves the schedule', async () => {
   await renderScheduled();
-  await press('button', /Until/);
+  await pressControl('button', /Until/);
   await pickTime('22:00');
 
   await pickTime('23:00');
@@ -93,7 +93,7 @@ test('correcting equal ends saves the schedule', async () => {
 test('turning the schedule off clears both ends', async () => {
   const { listRequests } = await renderScheduled();
 
-  await press('switch', 'Schedule');
+  await pressControl('switch', 'Schedule');
 
   await waitFor(() =>
     expect(listRequests('PUT /dnd')[0]?.body).toMatchObject({
@@ -106,7 +106,7 @@ test('turning the schedule off clears both ends', async () => {
 test('a failed save is reported and undone', async () => {
   await renderOnFakeServer(<DndScreen />, { faults: [{ kind: 'fail', target: '/dnd' }] });
 
-  await press('switch', 'Silence now');
+  await pressControl('switch', 'Silence now');
 
   await screen.findByText(/Lintel is unavailable/);
   await waitFor(() =>

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { press, renderOnFakeServer } from '../../../testing/renderOnFakeServer';
+import { pressControl, renderOnFakeServer } from '../../../testing/renderOnFakeServer';
 import { PhonesScreen } from '../PhonesScreen';
 
 beforeEach(() => jest.useFakeTimers());
@@ -34,8 +34,8 @@ test('this phone has no remote sign-out', async () => {
 test('a signed-out phone leaves the list', async () => {
   await renderOnFakeServer(<PhonesScreen />);
 
-  await press('button', 'Sign out Pixel 9');
-  await press('button', 'Sign out');
+  await pressControl('button', 'Sign out Pixel 9');
+  await pressControl('button', 'Sign out');
 
   expect(await screen.findByText('No other phones')).toBeOnTheScreen();
 });
@@ -43,8 +43,8 @@ test('a signed-out phone leaves the list', async () => {
 test('a failed sign-out stays in the dialog with its error', async () => {
   await renderOnFakeServer(<PhonesScreen />, { faults: [{ kind: 'fail', target: 'DELETE' }] });
 
-  await press('button', 'Sign out Pixel 9');
-  await press('button', 'Sign out');
+  await pressControl('button', 'Sign out Pixel 9');
+  await pressControl('button', 'Sign out');
 
   expect(await screen.findByText(/Lintel is unavailable/)).toBeOnTheScreen();
   expect(screen.getByText('Sign out Pixel 9?')).toBeOnTheScreen();

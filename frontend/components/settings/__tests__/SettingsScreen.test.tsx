@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { usePreferencesStore } from '../../../stores/preferences';
 import { useSessionStore } from '../../../stores/session';
-import { press, renderOnFakeServer } from '../../../testing/renderOnFakeServer';
+import { pressControl, renderOnFakeServer } from '../../../testing/renderOnFakeServer';
 import { createStubLocation } from '../../../testing/stubAdapters';
 import { router } from '../../../testing/stubRouter';
 import { SettingsScreen } from '../SettingsScreen';
@@ -11,14 +11,14 @@ const PANEL_SWITCH = 'Show my name at Cedar Court, Unit 4B';
 const UNAVAILABLE_MESSAGE = /Lintel is unavailable/;
 
 async function saveField(rowName: string | RegExp, label: string, text: string) {
-  await press('button', rowName);
+  await pressControl('button', rowName);
   fireEvent.changeText(screen.getByLabelText(label), text);
-  await press('button', 'Save');
+  await pressControl('button', 'Save');
 }
 
 async function chooseOption(rowName: RegExp, optionName: string) {
-  await press('button', rowName);
-  await press('radio', optionName);
+  await pressControl('button', rowName);
+  await pressControl('radio', optionName);
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -63,7 +63,7 @@ test.each([
 ])('%s opens %s', async (name, expectedPath) => {
   await renderOnFakeServer(<SettingsScreen />);
 
-  await press('button', name);
+  await pressControl('button', name);
 
   expect(router.navigate).toHaveBeenCalledWith(expectedPath);
 });
@@ -122,7 +122,7 @@ test('the appearance is stored on the phone', async () => {
 test('the panel switch saves to its membership', async () => {
   const { fakeServer } = await renderOnFakeServer(<SettingsScreen />);
 
-  await press('switch', PANEL_SWITCH);
+  await pressControl('switch', PANEL_SWITCH);
 
   await waitFor(() => expect(fakeServer.state.memberships[0]?.showNameOnPanel).toBe(true));
 });
@@ -130,7 +130,7 @@ test('the panel switch saves to its membership', async () => {
 test('the panel switch goes back when its save fails', async () => {
   await renderOnFakeServer(<SettingsScreen />, { faults: [{ kind: 'fail', target: 'PATCH' }] });
 
-  await press('switch', PANEL_SWITCH);
+  await pressControl('switch', PANEL_SWITCH);
 
   await screen.findByText(UNAVAILABLE_MESSAGE);
   await waitFor(() => expect(screen.getByRole('switch', { name: PANEL_SWITCH })).not.toBeChecked());
@@ -140,7 +140,7 @@ test('a permission that was never asked is requested', async () => {
   const location = createStubLocation('undetermined');
   await renderOnFakeServer(<SettingsScreen />, { services: { location } });
 
-  await press('button', /Location/);
+  await pressControl('button', /Location/);
 
   expect(await location.getPermission()).toBe('granted');
 });
@@ -148,7 +148,7 @@ test('a permission that was never asked is requested', async () => {
 test('a denied permission opens the system settings', async () => {
   const { services } = await renderOnFakeServer(<SettingsScreen />);
 
-  await press('button', /Location/);
+  await pressControl('button', /Location/);
 
   expect(services.openSystemSettings).toHaveBeenCalled();
 });
@@ -164,11 +164,11 @@ test('a short password is not sent', async () => {
 
 test('a typed password is cleared when its sheet closes', async () => {
   await renderOnFakeServer(<SettingsScreen />);
-  await press('button', 'Set a password');
+  await pressControl('button', 'Set a password');
   fireEvent.changeText(screen.getByLabelText('New password'), 'a long passphrase');
 
-  await press('button', 'Close');
-  await press('button', 'Set a password');
+  await pressControl('button', 'Close');
+  await pressControl('button', 'Set a password');
 
   expect(screen.getByLabelText('New password')).toHaveDisplayValue('');
 });
@@ -184,9 +184,9 @@ test('a saved password turns the row into "Change password"', async () => {
 test('sign-out ends the session only after its confirmation', async () => {
   await renderOnFakeServer(<SettingsScreen />);
 
-  await press('button', 'Sign out');
+  await pressControl('button', 'Sign out');
   expect(useSessionStore.getState().status).toBe('signedIn');
-  await press('button', 'Sign out');
+  await pressControl('button', 'Sign out');
 
   await waitFor(() => expect(useSessionStore.getState().status).toBe('signedOut'));
 });

@@ -20,7 +20,7 @@ test('an incoming call removes the open picker', async () => {
   fireEvent.press(screen.getByText('Starts'));
   expect(screen.getByTestId('date-time-picker')).toBeOnTheScreen();
 
-  await harness.ring();
+  await harness.emitRingEvent();
 
   expect(screen.queryByTestId('date-time-picker')).toBeNull();
 });

@@ -87,10 +87,10 @@ describe('for any order of events', () => {
 
   it('never revives an ended call', () => {
     checkTraces((steps) => {
-      const revivedCalls = steps.flatMap(({ state }) =>
+      const reactivatedCalls = steps.flatMap(({ state }) =>
         state.endedCalls.filter(({ callId }) => findCall(state, callId)),
       );
-      expect(revivedCalls).toEqual([]);
+      expect(reactivatedCalls).toEqual([]);
     });
   });
 

@@ -16,9 +16,9 @@ import { advanceTime, startCallHarness } from '../testing/callHarness';
 
 jest.mock('expo-audio', () => require('../testing/stubAudio'));
 
-const ACCEPT = `POST /api/v1/calls/${CALL_ID}/accept`;
-const READ = `GET /api/v1/calls/${CALL_ID}`;
-const END = `POST /api/v1/calls/${CALL_ID}/end`;
+const ACCEPT_ROUTE = `POST /api/v1/calls/${CALL_ID}/accept`;
+const GET_CALL_ROUTE = `GET /api/v1/calls/${CALL_ID}`;
+const END_ROUTE = `POST /api/v1/calls/${CALL_ID}/end`;
 
 const getPhases = () => useCallStore.getState().calls.map((call) => call.phase);
 const getEndReason = () => useCallStore.getState().ending?.reason;
@@ -29,7 +29,7 @@ describe('ringing', () => {
     const harness = await startCallHarness();
 
     harness.gateway.emitRing(buildIncomingCall());
-    await harness.ring();
+    await harness.emitRingEvent();
 
     expect(createAudioPlayer).toHaveBeenCalledTimes(1);
   });
@@ -38,7 +38,7 @@ describe('ringing', () => {
     const harness = await startCallHarness();
     jest.spyOn(harness.gateway.callUi, 'reportIncoming').mockResolvedValue(true);
 
-    await harness.ring();
+    await harness.emitRingEvent();
 
     expect(getPhases()).toEqual(['ringing']);
     expect(createAudioPlayer).not.toHaveBeenCalled();
@@ -46,9 +46,9 @@ describe('ringing', () => {
 
   it('stops ringing within 2 s of a lost cancel', async () => {
     const harness = await startCallHarness();
-    await harness.ring();
+    await harness.emitRingEvent();
 
-    harness.routes[READ] = buildServerCall({ cancelReason: 'answered_elsewhere' });
+    harness.routes[GET_CALL_ROUTE] = buildServerCall({ cancelReason: 'answered_elsewhere' });
     await advanceTime(2_000);
 
     expect(getPlayer().pause).toHaveBeenCalled();
@@ -57,9 +57,9 @@ describe('ringing', () => {
 
   it('stops ringing at the deadline when the server is unreachable', async () => {
     const harness = await startCallHarness();
-    harness.routes[READ] = () => Promise.reject(new TypeError('Network request failed'));
+    harness.routes[GET_CALL_ROUTE] = () => Promise.reject(new TypeError('Network request failed'));
 
-    await harness.ring();
+    await harness.emitRingEvent();
     await advanceTime(45_000);
 
     expect(getEndReason()).toBe('missed');
@@ -77,7 +77,7 @@ describe('ringing', () => {
   it('negotiates media during the ring without opening the microphone', async () => {
     const harness = await startCallHarness();
 
-    await harness.ring();
+    await harness.emitRingEvent();
 
     expect(harness.countRequests(`POST /api/v1/media/room-${CALL_ID}/signals`)).toBe(1);
     expect(harness.engine.openMicrophones.size).toBe(0);
@@ -90,7 +90,7 @@ describe('ringing', () => {
     await advanceTime(5_000);
 
     expect(getPhases()).toEqual(['ringing']);
-    expect(harness.countRequests(READ)).toBe(0);
+    expect(harness.countRequests(GET_CALL_ROUTE)).toBe(0);
   });
 
   it('clears a push from the system call UI when nobody is signed in', async () => {
@@ -111,7 +111,7 @@ describe('a launch by push', () => {
       gateway.emitAction({ type: 'accept', callId: CALL_ID });
     });
 
-    expect(harness.countRequests(ACCEPT)).toBe(1);
+    expect(harness.countRequests(ACCEPT_ROUTE)).toBe(1);
     expect(harness.gateway.getSystemCallStatus(CALL_ID)).toBe('connected');
   });
 
@@ -153,7 +153,7 @@ describe('accepting', () => {
   it('never opens the microphone of a phone that loses', async () => {
     const harness = await startCallHarness();
     const openMicrophone = jest.spyOn(harness.engine, 'openMicrophone');
-    harness.routes[ACCEPT] = () =>
+    harness.routes[ACCEPT_ROUTE] = () =>
       buildErrorResponse(409, 'call_already_answered', { cancelReason: 'answered_elsewhere' });
 
     await harness.answer();
@@ -164,7 +164,7 @@ describe('accepting', () => {
 
   it('repeats an accept that failed in transit', async () => {
     const harness = await startCallHarness();
-    harness.routes[ACCEPT] = jest
+    harness.routes[ACCEPT_ROUTE] = jest
       .fn()
       .mockRejectedValueOnce(new TypeError('Network request failed'))
       .mockReturnValue(buildWonCall());
@@ -201,7 +201,7 @@ describe('an active call', () => {
     await harness.answer();
     jest.mocked(createAudioPlayer).mockClear();
 
-    await harness.ring({ id: SECOND_CALL_ID });
+    await harness.emitRingEvent({ id: SECOND_CALL_ID });
 
     expect(getPhases()).toEqual(['active', 'ringing']);
     expect(createAudioPlayer).not.toHaveBeenCalled();
@@ -210,12 +210,12 @@ describe('an active call', () => {
   it('ends on the server when the second call is accepted', async () => {
     const harness = await startCallHarness();
     await harness.answer();
-    await harness.ring({ id: SECOND_CALL_ID });
+    await harness.emitRingEvent({ id: SECOND_CALL_ID });
 
     acceptCall(SECOND_CALL_ID);
     await advanceTime(0);
 
-    expect(harness.countRequests(END)).toBe(1);
+    expect(harness.countRequests(END_ROUTE)).toBe(1);
     expect(harness.engine.connections.map((peer) => peer.connectionState)).toEqual([
       'closed',
       'new',
@@ -236,7 +236,7 @@ describe('an active call', () => {
     const harness = await startCallHarness();
     await harness.answer();
 
-    harness.routes[READ] = () => buildErrorResponse(404, 'not_found');
+    harness.routes[GET_CALL_ROUTE] = () => buildErrorResponse(404, 'not_found');
     await advanceTime(5_000);
 
     expect(getEndReason()).toBe('access_ended');

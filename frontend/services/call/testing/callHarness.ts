@@ -57,7 +57,7 @@ export async function startCallHarness(beforeStart?: (gateway: FakePushGateway) 
   }
 
   const emitEvent = (event: StreamEvent) => runAction(() => app.server.sendEvent(event));
-  const ring = (overrides: Partial<ServerCall> = {}) =>
+  const emitRingEvent = (overrides: Partial<ServerCall> = {}) =>
     emitEvent({ type: 'call_ringing', call: buildServerCall(overrides) });
   const getRequestBodies = (route: string) =>
     app.requests
@@ -75,13 +75,13 @@ export async function startCallHarness(beforeStart?: (gateway: FakePushGateway) 
     routes,
     runAction,
     emitEvent,
-    ring,
+    emitRingEvent,
     getRequestBodies,
     countRequests: (route: string) => getRequestBodies(route).length,
 
     async answer(overrides?: Partial<ServerCall>) {
       if (overrides) routes[`POST /api/v1/calls/${CALL_ID}/accept`] = buildWonCall(overrides);
-      await ring();
+      await emitRingEvent();
       await runAction(() => acceptCall(CALL_ID));
     },
 

@@ -1,16 +1,17 @@
-import { getRecordingPermissionsAsync } from 'expo-audio';
 import { mediaDevices } from 'react-native-webrtc';
 
 import { createNativeMediaEngine } from '../nativeMediaEngine';
 
-jest.mock('expo-audio', () => ({ getRecordingPermissionsAsync: jest.fn() }));
-jest.mock('react-native-webrtc', () => ({ mediaDevices: { getUserMedia: jest.fn() } }));
+jest.mock('expo-audio', () => ({ getRecordingPermissionsAsync: () => mockGetPermission() }));
+jest.mock('react-native-webrtc', () => ({
+  mediaDevices: { getUserMedia: jest.fn(async () => mockStream) },
+}));
 
-const stream = { getAudioTracks: () => [{ kind: 'audio' }], release: jest.fn() };
+const mockGetPermission = jest.fn<Promise<{ granted: boolean; canAskAgain: boolean }>, []>();
+const mockStream = { getAudioTracks: () => [{ kind: 'audio' }], release: jest.fn() };
 
 beforeEach(() => {
   jest.clearAllMocks();
-  jest.mocked(mediaDevices.getUserMedia).mockResolvedValue(stream as never);
 });
 
 it('opens the microphone without the camera', async () => {
@@ -24,7 +25,7 @@ it('releases the native stream when the microphone is closed', async () => {
 
   microphone.close();
 
-  expect(stream.release).toHaveBeenCalledTimes(1);
+  expect(mockStream.release).toHaveBeenCalledTimes(1);
 });
 
 it.each([
@@ -32,7 +33,7 @@ it.each([
   ['undetermined', { granted: false, canAskAgain: true }],
   ['denied', { granted: false, canAskAgain: false }],
 ])('reports the permission as %s', async (expected, response) => {
-  jest.mocked(getRecordingPermissionsAsync).mockResolvedValue(response as never);
+  mockGetPermission.mockResolvedValue(response);
 
   expect(await createNativeMediaEngine().getMicrophonePermission()).toBe(expected);
 });

@@ -11,6 +11,11 @@ import type {
   TrackSender,
 } from '../mediaEngine';
 
+type EventType = keyof PeerConnectionEvents;
+type Listeners<Type extends EventType = EventType> = {
+  [Key in Type]?: (event: PeerConnectionEvents[Key]) => void;
+};
+
 export class StubPeerConnection implements PeerConnection {
   connectionState: PeerConnection['connectionState'] = 'new';
   readonly transceivers: string[] = [];
@@ -18,7 +23,7 @@ export class StubPeerConnection implements PeerConnection {
   remoteSdp: string | null = null;
   sentTrack: MediaTrack | null = null;
   isSendingAudio = false;
-  private readonly listeners = new Map<string, (event: never) => void>();
+  private readonly listeners: Listeners = {};
 
   addTransceiver(
     ...[kind, { direction, sendEncodings }]: Parameters<PeerConnection['addTransceiver']>
@@ -51,19 +56,20 @@ export class StubPeerConnection implements PeerConnection {
     this.remoteCandidates.push(candidate);
   }
 
-  addEventListener(type: string, listener: (event: never) => void): void {
-    this.listeners.set(type, listener);
+  addEventListener<Type extends EventType>(
+    type: Type,
+    listener: (event: PeerConnectionEvents[Type]) => void,
+  ): void {
+    const listeners: Listeners<Type> = this.listeners;
+    listeners[type] = listener;
   }
 
   close(): void {
     this.connectionState = 'closed';
   }
 
-  emit<Type extends keyof PeerConnectionEvents>(
-    type: Type,
-    event: PeerConnectionEvents[Type],
-  ): void {
-    this.listeners.get(type)?.(event as never);
+  emit<Type extends EventType>(type: Type, event: PeerConnectionEvents[Type]): void {
+    this.listeners[type]?.(event);
   }
 
   changeState(state: PeerConnection['connectionState']): void {
