@@ -10,7 +10,9 @@ for (const screen of DISTINCT_SCREENS) {
   test(`${screen.surface}/${screen.name} has no axe violations`, async ({ openScreen }) => {
     const page = await openScreen(screen);
 
-    for (const colorScheme of new Set(VARIANTS[screen.surface].map((v) => v.colorScheme))) {
+    for (const colorScheme of new Set(
+      VARIANTS[screen.surface].map((variant) => variant.colorScheme),
+    )) {
       await page.emulateMedia({ colorScheme });
       await waitForLayout(page);
       // Legacy mode opens no second page, which only cross-origin frames would need.

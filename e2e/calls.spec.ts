@@ -6,7 +6,7 @@ import { createApi, createSession } from './support/server';
 
 const MAYA = { name: 'Maya Chen' };
 const LEO = { name: 'Leo Chen' };
-const PROBED = { prepare: installMediaProbe };
+const MEDIA_PROBE_OPTIONS = { prepare: installMediaProbe };
 const HISTORY_CALL = /Call .*Answered/;
 const HISTORY_UNLOCK = /From a call.*Opened/;
 
@@ -17,7 +17,7 @@ test('a visitor calls, a resident answers on video, and the door opens', async (
 }) => {
   const site = await createSite({ members: [MAYA, LEO] });
   const [winner, loser, panel] = await Promise.all([
-    openPhone(site.holder, PROBED),
+    openPhone(site.holder, MEDIA_PROBE_OPTIONS),
     openPhone(site.getMember(LEO.name)),
     openPanel(site.entrance),
   ]);
@@ -103,7 +103,10 @@ test('a member who is removed during a call loses its media at once', async ({
 }) => {
   const site = await createSite({ members: [MAYA, LEO] });
   const member = site.getMember(LEO.name);
-  const [phone, panel] = await Promise.all([openPhone(member, PROBED), openPanel(site.entrance)]);
+  const [phone, panel] = await Promise.all([
+    openPhone(member, MEDIA_PROBE_OPTIONS),
+    openPanel(site.entrance),
+  ]);
   await panel.callUnit();
   await phone.getButton('Accept').click();
   await expect(phone.getText('They can hear you, not see you')).toBeVisible();

@@ -1,7 +1,7 @@
 import { expect, test } from './support/fixtures';
 import { installMediaProbe, readMediaReport } from './support/mediaProbe';
 
-const PROBED = { prepare: installMediaProbe };
+const MEDIA_PROBE_OPTIONS = { prepare: installMediaProbe };
 
 test('no microphone is open and no media flows before a phone has won', async ({
   createSite,
@@ -10,7 +10,7 @@ test('no microphone is open and no media flows before a phone has won', async ({
 }) => {
   const site = await createSite();
   const [phone, panel] = await Promise.all([
-    openPhone(site.holder, PROBED),
+    openPhone(site.holder, MEDIA_PROBE_OPTIONS),
     openPanel(site.entrance),
   ]);
   await installMediaProbe(panel.page);
@@ -44,7 +44,7 @@ test('an entrance without a camera makes a voice call', async ({
     entrances: [{ name: 'Garage', type: 'garage', hasCamera: false }],
   });
   const [phone, panel] = await Promise.all([
-    openPhone(site.holder, PROBED),
+    openPhone(site.holder, MEDIA_PROBE_OPTIONS),
     openPanel(site.entrance),
   ]);
   await panel.callUnit();
@@ -66,7 +66,7 @@ test('a denied microphone gives a view-only call in which Unlock works', async (
 }) => {
   const site = await createSite();
   const [phone, panel] = await Promise.all([
-    openPhone(site.holder, { ...PROBED, microphonePermission: 'denied' }),
+    openPhone(site.holder, { ...MEDIA_PROBE_OPTIONS, microphonePermission: 'denied' }),
     openPanel(site.entrance),
   ]);
   await panel.callUnit();
@@ -89,7 +89,7 @@ test('Unlock works while the media endpoint is unreachable, and video follows it
 }) => {
   const site = await createSite();
   const [phone, panel] = await Promise.all([
-    openPhone(site.holder, PROBED),
+    openPhone(site.holder, MEDIA_PROBE_OPTIONS),
     openPanel(site.entrance),
   ]);
   await phone.page.route('**/api/v1/media/**', (route) => route.abort());

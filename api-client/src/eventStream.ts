@@ -47,7 +47,7 @@ export function openEventStream(options: EventStreamOptions): EventStream {
 
   function scheduleReconnect(): void {
     abortConnection();
-    setTimer(connect, getBackoffDelayMs(failureCount++));
+    setTimer(startConnection, getBackoffDelayMs(failureCount++));
     setConnected(false);
   }
 
@@ -88,7 +88,7 @@ export function openEventStream(options: EventStreamOptions): EventStream {
     else if (response.ok && response.body) await readEvents(response.body, signal);
   }
 
-  function connect(): void {
+  function startConnection(): void {
     controller = new AbortController();
     const { signal } = controller;
     const handleEnd = (): void => {
@@ -99,7 +99,7 @@ export function openEventStream(options: EventStreamOptions): EventStream {
     runConnection(signal).then(handleEnd, handleEnd);
   }
 
-  connect();
+  startConnection();
 
   return {
     close: () => {
@@ -110,7 +110,7 @@ export function openEventStream(options: EventStreamOptions): EventStream {
       if (isClosed) return;
       abortConnection();
       failureCount = 0;
-      connect();
+      startConnection();
       setConnected(false);
     },
   };

@@ -29,7 +29,7 @@ function createConstantStorage(value: string | null): KeyValueStorage {
 
 /**
  * The services that put the preview on the fake server, or none when the URL does not ask for it.
- * The app starts signed in with an empty cache, and the browser's real session is left alone.
+ * The app starts signed in with an empty cache, and the browser's real session is unchanged.
  * `globalThis.lintelFakeServer` changes the state, delay and faults while the app runs.
  */
 export function selectFakeServer(search: string): Partial<AppServices> {

@@ -19,12 +19,13 @@ window.fakeCamera = fakeCamera;
 // sessionStorage lets each tab be another entrance's panel.
 if (token) sessionStorage.setItem(TOKEN_KEY, token);
 
-const failToOpen = (): Promise<never> => Promise.reject(new Error('Fake device is broken'));
+const rejectMediaRequest = (): Promise<never> => Promise.reject(new Error('Fake device is broken'));
 
 const panel = mountPanel({
   ...createBrowserAdapters({
-    openCamera: parameters.get('camera') === 'broken' ? failToOpen : fakeCamera.openStream,
-    openMicrophone: parameters.get('microphone') === 'broken' ? failToOpen : openFakeMicrophone,
+    openCamera: parameters.get('camera') === 'broken' ? rejectMediaRequest : fakeCamera.openStream,
+    openMicrophone:
+      parameters.get('microphone') === 'broken' ? rejectMediaRequest : openFakeMicrophone,
   }),
   tokenStore: {
     getToken: () => sessionStorage.getItem(TOKEN_KEY),

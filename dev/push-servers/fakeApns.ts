@@ -22,44 +22,45 @@ export interface ApnsAccount {
   publicKey: KeyObject;
 }
 
-function reject(status: number, reason: string): never {
+function rejectRequest(status: number, reason: string): never {
   throw new PushRejection(status, { reason });
 }
 
 async function verifyProviderToken(request: PushRequest, account: ApnsAccount): Promise<void> {
   const token = /^bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1];
-  if (!token) reject(403, 'MissingProviderToken');
+  if (!token) rejectRequest(403, 'MissingProviderToken');
   const { protectedHeader } = await jwtVerify(token, account.publicKey, {
     algorithms: ['ES256'],
     issuer: account.teamId,
     maxTokenAge: '1h',
   }).catch((error: unknown) =>
-    reject(
+    rejectRequest(
       403,
       error instanceof errors.JWTExpired ? 'ExpiredProviderToken' : 'InvalidProviderToken',
     ),
   );
-  if (protectedHeader.kid !== account.keyId) reject(403, 'InvalidProviderToken');
+  if (protectedHeader.kid !== account.keyId) rejectRequest(403, 'InvalidProviderToken');
 }
 
 function validateHeaders({ headers }: PushRequest, bundleId: string): 'voip' | 'alert' {
   const pushType = headers['apns-push-type'];
-  if (pushType !== 'voip' && pushType !== 'alert') reject(400, 'InvalidPushType');
+  if (pushType !== 'voip' && pushType !== 'alert') rejectRequest(400, 'InvalidPushType');
   const isVoip = pushType === 'voip';
 
-  if (!headers['apns-topic']) reject(400, 'MissingTopic');
+  if (!headers['apns-topic']) rejectRequest(400, 'MissingTopic');
   if (headers['apns-topic'] !== (isVoip ? `${bundleId}.voip` : bundleId)) {
-    reject(400, 'TopicDisallowed');
+    rejectRequest(400, 'TopicDisallowed');
   }
   if (!(isVoip ? ['10'] : ['10', '5']).includes(String(headers['apns-priority']))) {
-    reject(400, 'BadPriority');
+    rejectRequest(400, 'BadPriority');
   }
   // Ten digits are epoch seconds; this catches a duration or epoch milliseconds.
-  if (!/^(0|\d{10})$/.test(String(headers['apns-expiration']))) reject(400, 'BadExpirationDate');
+  if (!/^(0|\d{10})$/.test(String(headers['apns-expiration'])))
+    rejectRequest(400, 'BadExpirationDate');
 
   const collapseId = headers['apns-collapse-id'];
   if (collapseId && (isVoip || Buffer.byteLength(String(collapseId)) > COLLAPSE_ID_LIMIT_BYTES)) {
-    reject(400, 'BadCollapseId');
+    rejectRequest(400, 'BadCollapseId');
   }
   return pushType;
 }
@@ -70,19 +71,19 @@ export function startFakeApns(
   options: PushServerOptions,
 ): Promise<PushServer> {
   return startPushServer({ ...options, allowHTTP1: false }, async (request) => {
-    if (request.method !== 'POST') reject(405, 'MethodNotAllowed');
-    const token = /^\/3\/device\/([^/]+)$/.exec(request.path)?.[1] ?? reject(404, 'BadPath');
+    if (request.method !== 'POST') rejectRequest(405, 'MethodNotAllowed');
+    const token = /^\/3\/device\/([^/]+)$/.exec(request.path)?.[1] ?? rejectRequest(404, 'BadPath');
     await verifyProviderToken(request, account);
-    if (!/^([0-9a-f]{2}){32,}$/i.test(token)) reject(400, 'BadDeviceToken');
+    if (!/^([0-9a-f]{2}){32,}$/i.test(token)) rejectRequest(400, 'BadDeviceToken');
 
     const pushType = validateHeaders(request, account.bundleId);
-    if (request.body.length > PAYLOAD_LIMIT_BYTES[pushType]) reject(413, 'PayloadTooLarge');
-    const payload = parseJsonObject(request.body) ?? reject(400, 'PayloadEmpty');
+    if (request.body.length > PAYLOAD_LIMIT_BYTES[pushType]) rejectRequest(413, 'PayloadTooLarge');
+    const payload = parseJsonObject(request.body) ?? rejectRequest(400, 'PayloadEmpty');
     if (pushType === 'alert' && !(isRecord(payload.aps) && payload.aps.alert)) {
-      reject(400, 'PayloadEmpty');
+      rejectRequest(400, 'PayloadEmpty');
     }
     // iOS terminates an app that receives a VoIP push and reports no new call.
-    if (pushType === 'voip' && payload.type !== 'call_ring') reject(400, 'InvalidPushType');
+    if (pushType === 'voip' && payload.type !== 'call_ring') rejectRequest(400, 'InvalidPushType');
 
     const channel = `apns-${pushType}` as const;
     options.log.accepted.push({ channel, token, payload, receivedAt: Date.now() });

@@ -29,13 +29,13 @@ function rejectGrant(description: string): never {
   throw new PushRejection(400, { error: 'invalid_grant', error_description: description });
 }
 
-function reject(code: number, status: string, message: string, errorCode = status): never {
+function rejectRequest(code: number, status: string, message: string, errorCode = status): never {
   const details = [{ '@type': 'type.googleapis.com/google.firebase.fcm.v1.FcmError', errorCode }];
   throw new PushRejection(code, { error: { code, status, message, details } });
 }
 
 function rejectArgument(message: string): never {
-  reject(400, 'INVALID_ARGUMENT', message);
+  rejectRequest(400, 'INVALID_ARGUMENT', message);
 }
 
 async function verifyAssertion(request: PushRequest, account: FcmAccount): Promise<void> {
@@ -90,12 +90,12 @@ export function startFakeFcm(account: FcmAccount, options: PushServerOptions): P
 
   function sendMessage(request: PushRequest): object {
     const projectId = /^\/v1\/projects\/([^/]+)\/messages:send$/.exec(request.path)?.[1];
-    if (!projectId) reject(404, 'NOT_FOUND', 'Unknown method.');
+    if (!projectId) rejectRequest(404, 'NOT_FOUND', 'Unknown method.');
     if (!issuedAuthorizations.has(request.headers.authorization)) {
-      reject(401, 'UNAUTHENTICATED', 'Invalid access token.');
+      rejectRequest(401, 'UNAUTHENTICATED', 'Invalid access token.');
     }
     if (projectId !== account.projectId) {
-      reject(403, 'PERMISSION_DENIED', 'Wrong project.', 'SENDER_ID_MISMATCH');
+      rejectRequest(403, 'PERMISSION_DENIED', 'Wrong project.', 'SENDER_ID_MISMATCH');
     }
     const message = parseJsonObject(request.body)?.message;
     if (!isRecord(message)) rejectArgument('message is required.');
@@ -111,7 +111,7 @@ export function startFakeFcm(account: FcmAccount, options: PushServerOptions): P
   }
 
   return startPushServer({ ...options, allowHTTP1: true }, async (request) => {
-    if (request.method !== 'POST') reject(404, 'NOT_FOUND', 'Unknown method.');
+    if (request.method !== 'POST') rejectRequest(404, 'NOT_FOUND', 'Unknown method.');
     return request.path === '/token' ? exchangeToken(request) : sendMessage(request);
   });
 }

@@ -13,7 +13,7 @@ export interface FakePulse {
   url: string;
 }
 
-/** `error` refuses the pulse. The others switch the relay and then spoil the reply. */
+/** `error` refuses the pulse. The others switch the relay and then send no valid reply. */
 export type RelayFault = 'error' | 'no_reply' | 'reset' | 'malformed_reply' | 'redirect';
 
 export interface FakeRelay {

@@ -72,7 +72,9 @@ export async function waitForLayout(page: Page): Promise<void> {
     await Promise.allSettled([
       document.fonts.ready,
       ...transitions.map(({ finished }) => finished),
-      ...[...document.images].filter((i) => i.loading !== 'lazy').map((image) => image.decode()),
+      ...[...document.images]
+        .filter((image) => image.loading !== 'lazy')
+        .map((image) => image.decode()),
     ]);
     await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
   });

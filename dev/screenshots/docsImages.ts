@@ -78,7 +78,9 @@ for (const image of DOCS_IMAGES) {
     test.slow();
     const frames: string[] = [];
     for (const name of image.screenNames) {
-      const screen = ALL_SCREENS.find((s) => s.surface === image.surface && s.name === name);
+      const screen = ALL_SCREENS.find(
+        (candidate) => candidate.surface === image.surface && candidate.name === name,
+      );
       if (!screen) throw new Error(`There is no screen ${image.surface}/${name}.`);
       frames.push(await renderFrame(await openScreen(screen), image));
     }

@@ -13,7 +13,7 @@ export interface Certificate {
   publicKeyPin: string;
 }
 
-/** Writes a throwaway self-signed certificate for localhost and 127.0.0.1. */
+/** Writes a temporary self-signed certificate for localhost and 127.0.0.1. */
 export async function createLoopbackCertificate(outputDirectory: string): Promise<Certificate> {
   const certificatePath = path.join(outputDirectory, 'fullchain.pem');
   const keyPath = path.join(outputDirectory, 'privkey.pem');

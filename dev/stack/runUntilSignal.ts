@@ -8,7 +8,7 @@ export function runUntilSignal(
 ): void {
   let isStopping = false;
 
-  function shutDown(error?: unknown): void {
+  function stopStack(error?: unknown): void {
     if (isStopping) return;
     isStopping = true;
     if (error) console.error(error instanceof SetupError ? error.message : error);
@@ -20,9 +20,9 @@ export function runUntilSignal(
     onLine: (name, line) => {
       if (!isStopping) options.onLine?.(name, line);
     },
-    onUnexpectedExit: (error) => shutDown(error.message),
+    onUnexpectedExit: (error) => stopStack(error.message),
   });
-  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => shutDown());
-  process.on('uncaughtException', shutDown);
-  startStack(supervisor).catch(shutDown);
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => stopStack());
+  process.on('uncaughtException', stopStack);
+  startStack(supervisor).catch(stopStack);
 }

@@ -9,7 +9,7 @@ import { SetupError } from '../../dev/stack/setupError';
 import { RestartableProcess } from './restartableProcess';
 
 // PostgreSQL refuses to run as root, so root runs it as "nobody".
-const NOBODY_ID = 65_534;
+const NOBODY_USER_ID = 65_534;
 const IS_ROOT = process.getuid?.() === 0;
 
 export interface DataServers {
@@ -31,7 +31,7 @@ function createPostgresSpec(name: string, args: string[], cwd: string): ProcessS
   const command = findPostgresProgram(name);
   if (!IS_ROOT) return { name, command, args, cwd };
   // Unlike runuser, setpriv does not fork, so SIGKILL reaches the server itself.
-  const userArgs = [`--reuid=${NOBODY_ID}`, `--regid=${NOBODY_ID}`, '--clear-groups'];
+  const userArgs = [`--reuid=${NOBODY_USER_ID}`, `--regid=${NOBODY_USER_ID}`, '--clear-groups'];
   return { name, command: 'setpriv', args: [...userArgs, command, ...args], cwd };
 }
 
@@ -46,7 +46,7 @@ export async function startDataServers(
   await mkdir(clusterDirectory);
   if (IS_ROOT) {
     await chmod(directory, 0o711);
-    await chown(clusterDirectory, NOBODY_ID, NOBODY_ID);
+    await chown(clusterDirectory, NOBODY_USER_ID, NOBODY_USER_ID);
   }
 
   const initArgs = ['-D', '.', '-U', 'lintel', '-A', 'trust', '-E', 'UTF8', '--no-locale', '-N'];

@@ -33,7 +33,7 @@ export async function readRows(
   };
 }
 
-/** Saves waiting 45 s for the periodic job to have a call to finalize. */
+/** Gives the periodic job an overdue call without a 45 s wait. */
 export async function expireCall(databaseUrl: string, callId: string): Promise<void> {
   await executeSql(databaseUrl, 'UPDATE calls_call SET deadline = now() WHERE id = $1', [callId]);
 }

@@ -33,26 +33,26 @@ export function listFaults(stack: FaultStack, outages: Outage[], signal: AbortSi
     await Promise.all([restartDataServer(postgres, 6_000), restartDataServer(redis, 0)]);
   }
 
-  async function cutGatewayLink(): Promise<void> {
+  async function interruptGatewayLink(): Promise<void> {
     // The delay leaves claims and reports in transit when the link drops.
     gatewayLink.delayMs = 300;
     await holdFault(1_500);
-    gatewayLink.cut();
+    gatewayLink.blockConnections();
     await holdFault(2_000);
-    gatewayLink.restore();
+    gatewayLink.allowConnections();
   }
 
   async function delayGatewayLink(): Promise<void> {
     // A command is claimed after 6 s, in time, but the claim's reply arrives after the deadline.
     gatewayLink.delayMs = 3_000;
     await holdFault(9_000);
-    gatewayLink.restore();
+    gatewayLink.allowConnections();
   }
 
   return [
     { name: 'Kill the first API process', inject: () => restartProcesses([firstApi]) },
     { name: 'Kill the second API process', inject: () => restartProcesses([secondApi]) },
-    { name: 'Cut the gateway link', inject: cutGatewayLink },
+    { name: 'Cut the gateway link', inject: interruptGatewayLink },
     {
       name: 'Kill Redis for 4 s',
       affectsJobs: true,

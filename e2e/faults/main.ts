@@ -15,13 +15,13 @@ import { Workload } from './workload';
 
 const RUN_TIMEOUT_MS = 600_000;
 /** The ring deadline, and two intervals of the job that finalizes calls. */
-const SETTLE_TIMEOUT_MS = 55_000;
+const FINALIZATION_TIMEOUT_MS = 55_000;
 const FAULT_INTERVAL_MS = 1_000;
 
 const services = new ServiceGroup();
 const shutdownController = new AbortController();
 
-function shutDown(exitCode: number, error?: unknown): void {
+function exitRun(exitCode: number, error?: unknown): void {
   if (shutdownController.signal.aborted) return;
   shutdownController.abort();
   if (error) console.error(error instanceof SetupError ? error.message : error);
@@ -29,7 +29,7 @@ function shutDown(exitCode: number, error?: unknown): void {
 }
 
 function abortRun(error: unknown): void {
-  shutDown(1, error);
+  exitRun(1, error);
 }
 
 function readSeed(): number {
@@ -50,7 +50,7 @@ async function injectFaults(context: RecoveryContext, observations: Observations
 }
 
 async function collectEvidence(databaseUrl: string, observations: Observations): Promise<Evidence> {
-  const deadline = performance.now() + SETTLE_TIMEOUT_MS;
+  const deadline = performance.now() + FINALIZATION_TIMEOUT_MS;
   return waitUntil('the rows settle', async () => {
     const evidence = { ...observations, ...(await readRows(databaseUrl)) };
     return (findUnfinishedRows(evidence).length === 0 || performance.now() > deadline) && evidence;
@@ -84,7 +84,7 @@ async function runFaultTest(): Promise<boolean> {
   return results.every(({ violations }) => violations.length === 0);
 }
 
-for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => shutDown(130));
+for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => exitRun(130));
 process.on('uncaughtException', abortRun);
 setTimeout(() => abortRun(new Error(`The run exceeded ${RUN_TIMEOUT_MS} ms.`)), RUN_TIMEOUT_MS);
-runFaultTest().then((hasPassed) => shutDown(hasPassed ? 0 : 1), abortRun);
+runFaultTest().then((hasPassed) => exitRun(hasPassed ? 0 : 1), abortRun);

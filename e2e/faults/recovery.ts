@@ -23,7 +23,9 @@ type WaitForCheck = <Value>(
 
 /** Each panel rings one unit, so that every stream has to deliver an event. */
 async function checkStreams({ site }: RecoveryContext, waitForCheck: WaitForCheck): Promise<void> {
-  await waitForCheck('every stream is open', () => site.clients.every((c) => c.isConnected));
+  await waitForCheck('every stream is open', () =>
+    site.clients.every((client) => client.isConnected),
+  );
   await Promise.all(
     site.units.map(async (unit, index) => {
       const { panel } = selectItem(site.entrances, index);
@@ -44,7 +46,7 @@ async function checkStreams({ site }: RecoveryContext, waitForCheck: WaitForChec
   );
 }
 
-/** Uses the last panel, which the workload leaves alone, so that only the job ends the call. */
+/** Uses the last panel, which the workload does not use, so that only the job ends the call. */
 async function checkJobs(
   { site, stack }: RecoveryContext,
   waitForCheck: WaitForCheck,

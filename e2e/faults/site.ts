@@ -130,7 +130,12 @@ export async function startSite(
     panel: startClient(`${name} panel`, panelToken ?? ''),
   }));
   const entranceIds = entrances.map(({ id }) => id);
-  const site: Site = { entrances, units: [], clients: entrances.map((e) => e.panel), pins: [] };
+  const site: Site = {
+    entrances,
+    units: [],
+    clients: entrances.map((entrance) => entrance.panel),
+    pins: [],
+  };
   for (const { id, name, members } of manifest.units) {
     const tokens = members
       .flatMap(({ email }) => manifest.phones.filter((phone) => phone.email === email))

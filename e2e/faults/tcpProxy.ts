@@ -9,7 +9,7 @@ import type { Service } from '../../dev/stack/serviceGroup';
 export class TcpProxy implements Service {
   /** Added to every chunk, in each direction. */
   delayMs = 0;
-  private isCut = false;
+  private isBlocked = false;
   private connectionCount = 0;
   private readonly sockets = new Set<net.Socket>();
   private readonly server = net.createServer({ noDelay: true }, (client) => {
@@ -23,19 +23,19 @@ export class TcpProxy implements Service {
     return this;
   }
 
-  /** Drops the open connections with their undelivered data, and new ones until `restore`. */
-  cut(): void {
-    this.isCut = true;
+  /** Drops open connections with their undelivered data, and new ones until `allowConnections`. */
+  blockConnections(): void {
+    this.isBlocked = true;
     for (const socket of this.sockets) socket.destroy();
   }
 
-  restore(): void {
-    this.isCut = false;
+  allowConnections(): void {
+    this.isBlocked = false;
     this.delayMs = 0;
   }
 
   async stop(): Promise<void> {
-    this.cut();
+    this.blockConnections();
     await once(this.server.close(), 'close');
   }
 
@@ -59,7 +59,7 @@ export class TcpProxy implements Service {
 
   private async handleConnection(client: net.Socket): Promise<void> {
     this.trackSocket(client);
-    const target = this.isCut ? undefined : await this.connectToTarget();
+    const target = this.isBlocked ? undefined : await this.connectToTarget();
     if (!target || client.destroyed) {
       client.destroy();
       target?.destroy();

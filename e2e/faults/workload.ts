@@ -21,7 +21,7 @@ const operationArbitrary = fc.record({
 
 type Operation = typeof operationArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
 
-/** The client has recorded the failed request, and the invariants judge it. */
+/** The client has recorded the failed request, and the invariants check it. */
 export function ignoreRequestError(error: unknown): undefined {
   if (error instanceof ApiError || error instanceof NetworkError) return undefined;
   throw error;
@@ -73,7 +73,7 @@ export class Workload {
   }
 
   private executeOperation(operation: Operation): Promise<unknown> {
-    if (operation.kind === 'call') return this.placeCall(operation);
+    if (operation.kind === 'call') return this.executeCall(operation);
     return operation.kind === 'pin' ? this.enterPin(operation) : this.tapUnlock(operation);
   }
 
@@ -101,7 +101,7 @@ export class Workload {
   }
 
   /** All of the unit's phones accept at once. One visitor in five hangs up at the same time. */
-  private async placeCall({ entranceIndex, unitIndex, variant }: Operation): Promise<void> {
+  private async executeCall({ entranceIndex, unitIndex, variant }: Operation): Promise<void> {
     const { api } = selectItem(this.site.entrances, entranceIndex).panel;
     const unit = selectItem(this.site.units, unitIndex);
     const body = { unitId: unit.id };

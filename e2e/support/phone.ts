@@ -91,7 +91,7 @@ export class Phone {
     await this.getButton('Continue').click();
   }
 
-  /** Cuts the network. The app's own files still load, as an installed app's would. */
+  /** Disables the network. The app's own files still load, as an installed app's would. */
   async enableAirplaneMode(): Promise<void> {
     const context = this.page.context();
     await context.route(`${new URL(this.page.url()).origin}/**`, async (route) =>

@@ -87,7 +87,10 @@ export async function createSite(services: ServiceGroup, options: SiteOptions = 
       { name: 'Main Gate', type: 'gate' },
     ],
     units: [
-      { name: '4B', members: members.map((m) => ({ email: createEmailAddress(m.name), ...m })) },
+      {
+        name: '4B',
+        members: members.map((member) => ({ email: createEmailAddress(member.name), ...member })),
+      },
       { name: '5C', members: [] },
     ],
   });

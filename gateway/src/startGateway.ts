@@ -84,14 +84,14 @@ export function startGateway(options: GatewayOptions): Gateway {
     },
   });
 
-  async function shutDown(): Promise<void> {
+  async function stopServices(): Promise<void> {
     stream.close();
     await Promise.all([heartbeat.stop(), ...runningCommands]);
     await reporter.stop();
   }
 
   function stopGateway(): Promise<void> {
-    shutdown ??= shutDown();
+    shutdown ??= stopServices();
     return shutdown;
   }
 

@@ -51,7 +51,7 @@ export function mountPanel(adapters: PanelAdapters): Panel {
   window.addEventListener('online', panel.session.reconnect);
   window.addEventListener('pagehide', panel.endVisit);
 
-  // Nobody attends a kiosk, so a rendering error must not leave it blank.
+  // A kiosk is unattended, so a rendering error must not leave it blank.
   const onUncaughtError = (error: unknown): void => {
     console.error(error);
     setTimeout(() => location.reload(), ERROR_RELOAD_DELAY_MS);

@@ -1,4 +1,4 @@
-"""Throwaway wallet keys, so that the wallet buttons and files can be tried in development."""
+"""Test wallet keys, so that the wallet buttons and files can be tried in development."""
 
 import fcntl
 import json

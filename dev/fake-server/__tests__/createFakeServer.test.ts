@@ -4,7 +4,7 @@ import { REQUEST_TIMEOUT_MS } from '@lintel/api-client/src/client';
 import { createFakeServer, type FakeServerOptions } from '../createFakeServer';
 import { parseFakeServerOptions, selectFakeServer } from '../selectFakeServer';
 
-function connect(options?: FakeServerOptions) {
+function createTestClient(options?: FakeServerOptions) {
   const { fetch } = createFakeServer(options);
   const connection = {
     baseUrl: 'https://lintel.test',
@@ -19,7 +19,7 @@ function connect(options?: FakeServerOptions) {
 afterEach(() => jest.useRealTimers());
 
 test('an unlock becomes the newest history entry', async () => {
-  const { api } = connect();
+  const { api } = createTestClient();
 
   const unlock = await unwrapResponse(
     api.POST('/api/v1/entrances/{id}/unlock', {
@@ -34,7 +34,9 @@ test('an unlock becomes the newest history entry', async () => {
 test('a delivery pass is an active PIN', async () => {
   const body = { membershipId: 'membership-cedar', label: 'Parcel' };
 
-  const pass = await unwrapResponse(connect().api.POST('/api/v1/passes/delivery', { body }));
+  const pass = await unwrapResponse(
+    createTestClient().api.POST('/api/v1/passes/delivery', { body }),
+  );
 
   expect(pass).toMatchObject({ label: 'Parcel', kind: 'pin', status: 'active', isDelivery: true });
 });
@@ -42,7 +44,7 @@ test('a delivery pass is an active PIN', async () => {
 test('a response arrives only after delayMs', async () => {
   jest.useFakeTimers();
   const onResponse = jest.fn();
-  void connect({ delayMs: 800 }).getMe().then(onResponse);
+  void createTestClient({ delayMs: 800 }).getMe().then(onResponse);
 
   await jest.advanceTimersByTimeAsync(799);
   expect(onResponse).not.toHaveBeenCalled();
@@ -51,26 +53,26 @@ test('a response arrives only after delayMs', async () => {
 });
 
 test('a fail fault answers service_unavailable', async () => {
-  const { getMe } = connect({ faults: [{ kind: 'fail', target: '/me' }] });
+  const { getMe } = createTestClient({ faults: [{ kind: 'fail', target: '/me' }] });
 
   await expect(getMe()).rejects.toMatchObject({ status: 503, code: 'service_unavailable' });
 });
 
 test('a fault with a method leaves the other methods working', async () => {
-  const { getMe } = connect({ faults: [{ kind: 'fail', target: 'PATCH /me' }] });
+  const { getMe } = createTestClient({ faults: [{ kind: 'fail', target: 'PATCH /me' }] });
 
   await expect(getMe()).resolves.toMatchObject({ displayName: 'Sam' });
 });
 
 test('a drop fault is a network error', async () => {
-  const { getMe } = connect({ faults: [{ kind: 'drop', target: '/' }] });
+  const { getMe } = createTestClient({ faults: [{ kind: 'drop', target: '/' }] });
 
   await expect(getMe()).rejects.toBeInstanceOf(NetworkError);
 });
 
 test("a hang fault ends in the client's timeout", async () => {
   jest.useFakeTimers();
-  const result = connect({ faults: [{ kind: 'hang', target: '/me' }] })
+  const result = createTestClient({ faults: [{ kind: 'hang', target: '/me' }] })
     .getMe()
     .catch((error) => error);
 
@@ -82,7 +84,7 @@ test("a hang fault ends in the client's timeout", async () => {
 test('the event stream starts with ready', async () => {
   const event = await new Promise((resolve) => {
     const stream = openEventStream({
-      ...connect().connection,
+      ...createTestClient().connection,
       onEvent: (firstEvent) => {
         stream.close();
         resolve(firstEvent);

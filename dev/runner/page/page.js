@@ -91,8 +91,10 @@ function renderRegion(id, value, createChildren) {
 }
 
 function renderState(state) {
-  renderRegion('steps', state.steps, (steps) => steps.map((s) => createElement('li', {}, s)));
-  renderRegion('links', state.links, (links) => links.map((l) => createLink(l.label, l.url)));
+  renderRegion('steps', state.steps, (steps) => steps.map((step) => createElement('li', {}, step)));
+  renderRegion('links', state.links, (links) =>
+    links.map((link) => createLink(link.label, link.url)),
+  );
   renderRegion('password', state.password, (password) => [`Password for all: ${password}`]);
   renderRegion('logins', state.logins, (logins) => logins.map(createLoginRow));
   renderRegion('properties', state.properties, (all) => all.flatMap(createPropertyElements));

@@ -2,7 +2,7 @@ import { fillField, type Step, suspendTimeouts, waitForText } from '../screen';
 import { defineAppScreen as define } from './defineAppScreen';
 
 const AT_GATE = { position: { latitude: 40.71262, longitude: -74.006 } };
-const FAR_AWAY = { position: { latitude: 41, longitude: -74 } };
+const OUT_OF_RANGE_OPTIONS = { position: { latitude: 41, longitude: -74 } };
 
 const waitForHome = waitForText('Recent');
 const waitForError = waitForText("Couldn't load this");
@@ -63,7 +63,7 @@ export const APP_STATES = [
   define('invite-other-account', '/invite?fake&email=jo@example.com', [
     waitForText('someone else'),
   ]),
-  define('home-away', '/?fake', [waitForHome, waitForText('Nothing nearby')], FAR_AWAY),
+  define('home-away', '/?fake', [waitForHome, waitForText('Nothing nearby')], OUT_OF_RANGE_OPTIONS),
   define('home-opened', '/?fake', [
     waitForHome,
     suspendTimeouts,

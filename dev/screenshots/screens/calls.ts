@@ -52,7 +52,7 @@ function deliverRing(fields: Record<string, string> = {}): Step {
   });
 }
 
-/** A call that only pushes drive, because its requests never complete. */
+/** A call whose state comes only from pushes, because its requests never complete. */
 function definePushedCall(name: string, steps: Step[]): Screen {
   return defineAppScreen(name, '/?fake&hang=/calls', [
     waitForText('Recent'),

@@ -69,7 +69,7 @@ function dropRequests(path: string): Step {
 }
 
 const reloadPage: Step = (page) => page.reload();
-const breakCamera: Step = (page) => page.goto('/panel/?camera=broken');
+const simulateCameraFailure: Step = (page) => page.goto('/panel/?camera=broken');
 
 export const PANEL_SCREENS = [
   definePairingScreen('pairing', [
@@ -134,7 +134,7 @@ export const PANEL_STATES = [
     waitForText('couldn’t connect'),
   ]),
   definePanelScreen('camera-broken', [
-    breakCamera,
+    simulateCameraFailure,
     'Scan a pass',
     waitForText('camera isn’t working'),
   ]),

@@ -25,14 +25,14 @@ const commandsArbitrary = fc.array(
 /** The driver ignores `hasTimeLeft`, so that only the coordinator enforces the deadline. */
 async function simulateCommands(commands: Command[]) {
   const attempts: { atMs: number; outcome: string }[] = [];
-  const pulse = async () => {
+  const simulatePulse = async () => {
     const { relayDelayMs, outcome } = commands[attempts.length]!;
     attempts.push({ atMs: performance.now(), outcome });
     await new Promise((resolve) => setTimeout(resolve, relayDelayMs));
     return { outcome, detail: String(attempts.length - 1) };
   };
   const requestPulse = createPulseCoordinator({
-    driver: { pulse, checkReachability: async () => true },
+    driver: { pulse: simulatePulse, checkReachability: async () => true },
     holdMs: HOLD_MS,
   });
   const pendingResults = [];
@@ -83,7 +83,9 @@ test('no attempt follows a possible pulse within the hold time', () =>
 
 test('each confirmed pulse has exactly one pulse ID', () =>
   assertForAllCommands(({ attempts, results }) => {
-    const pulseIds = results.filter(({ outcome }) => outcome === 'pulsed').map((r) => r.pulseId);
+    const pulseIds = results
+      .filter(({ outcome }) => outcome === 'pulsed')
+      .map((result) => result.pulseId);
     const pulses = attempts.filter(({ outcome }) => outcome === 'pulsed');
     expect(new Set(pulseIds).size).toBe(pulses.length);
   }));

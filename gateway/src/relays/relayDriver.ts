@@ -1,5 +1,5 @@
 export interface PulseResult {
-  /** `relay_error` and `expired` assert that the relay did not switch. Any doubt is `unknown`. */
+  /** `relay_error` and `expired` mean that the relay did not switch. Other failures are `unknown`. */
   outcome: 'pulsed' | 'relay_error' | 'expired' | 'unknown';
   /** For the local log only. */
   detail?: string;

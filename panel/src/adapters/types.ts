@@ -22,7 +22,7 @@ export interface PeerOptions {
   onStateChange: () => void;
 }
 
-/** The answering side of one phone's connection. It sends and plays nothing until told to. */
+/** The answering side of one phone's connection. It starts with sending and playback off. */
 export interface Peer {
   createAnswer: (offerSdp: string) => Promise<string>;
   addCandidate: (candidate: Schemas['IceCandidate']) => void;

@@ -123,8 +123,8 @@ export function createCallMedia(
 
   return {
     handleSignal: (signal) => {
-      const hasLost = winnerPeerId !== null && signal.peerId !== winnerPeerId;
-      if (isClosed || hasLost || signal.room !== room) return;
+      const isOtherPeer = winnerPeerId !== null && signal.peerId !== winnerPeerId;
+      if (isClosed || isOtherPeer || signal.room !== room) return;
       // A phone that gets no answer offers again, so a failure needs no recovery here.
       if (signal.kind === 'offer' && signal.sdp)
         answerOffer(signal, signal.sdp).catch(console.warn);

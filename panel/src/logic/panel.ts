@@ -7,7 +7,7 @@ import { createEntryController, type EntryController } from './entryController';
 import { createSession, type Session } from './session';
 
 export const IDLE_TIMEOUT_MS = 45_000;
-/** As long as the host can let a waiting guest in. */
+/** Equals the period in which the host can admit a waiting guest. */
 export const HOST_WAIT_TIMEOUT_MS = 120_000;
 export const DOOR_OPEN_DISPLAY_MS = 8_000;
 
@@ -27,7 +27,7 @@ export interface Panel {
   visit: StoreApi<VisitState>;
   /** Leaves any call or entry and keeps the visitor's language. */
   showScreen: (screen: ScreenName) => void;
-  /** Removes everything that the next visitor should not find. */
+  /** Clears the previous visitor's state. */
   endVisit: () => void;
   restartIdleTimer: () => void;
 }

@@ -57,11 +57,11 @@ class ActivityWriter:
         guest = self.create_pass("Mom and Dad", PassKind.PASS, this_hour - DAY, 6 * DAY)
         self.write_pass_use(guest, self.now - 20 * HOUR)
         self.write_pass_use(guest, self.now - 2.3 * HOUR)
-        walker = self.create_pass(
+        dog_walker_pass = self.create_pass(
             "Dog walker", PassKind.PIN, today - 6 * DAY, 30 * DAY, max_uses=20
         )
         for day_count in (1, 3, 5):
-            self.write_pass_use(walker, today - day_count * DAY + 13.2 * HOUR)
+            self.write_pass_use(dog_walker_pass, today - day_count * DAY + 13.2 * HOUR)
         self.create_pass(
             "Ana, cleaning",
             PassKind.PIN,
@@ -72,9 +72,13 @@ class ActivityWriter:
             weekly_end_time=time(13),
         )
         self.create_pass("Dinner guests", PassKind.PASS, today + 3 * DAY + 18 * HOUR, 5 * HOUR)
-        plumber = self.create_pass("Plumber", PassKind.PIN, today - 4 * DAY + 9 * HOUR, 4 * HOUR)
-        self.write_pass_use(plumber, plumber.valid_from + 0.6 * HOUR)
-        self.write_pass_use(plumber, plumber.valid_to + 1.1 * HOUR, ErrorCode.PASS_EXPIRED)
+        plumber_pass = self.create_pass(
+            "Plumber", PassKind.PIN, today - 4 * DAY + 9 * HOUR, 4 * HOUR
+        )
+        self.write_pass_use(plumber_pass, plumber_pass.valid_from + 0.6 * HOUR)
+        self.write_pass_use(
+            plumber_pass, plumber_pass.valid_to + 1.1 * HOUR, ErrorCode.PASS_EXPIRED
+        )
         self.create_pass(
             "Movers", PassKind.PASS, today - 9 * DAY, 14 * DAY, revoked_at=today - 7 * DAY
         )
