@@ -1,5 +1,5 @@
 import { getUnlockFailure } from '@lintel/api-client';
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -18,7 +18,10 @@ import { CallNotice } from './CallNotice';
 export function UnlockButton({ call }: { call: LiveCall }): ReactElement {
   const { t } = useTranslation('call');
   const getErrorMessage = useErrorMessage();
+  const queryClient = useQueryClient();
+  const mutationKey = ['call-unlock', call.callId];
   const { mutate, reset, data, error, isPending } = useMutation({
+    mutationKey,
     mutationFn: () => postUnlock(call.callId),
     onSettled: (event) => playHaptic(event?.result === 'ok' ? 'success' : 'error'),
   });
@@ -31,6 +34,11 @@ export function UnlockButton({ call }: { call: LiveCall }): ReactElement {
     const timer = setTimeout(reset, OPENED_DURATION_MS);
     return () => clearTimeout(timer);
   }, [isOpened, reset]);
+
+  // A second pulse can close a garage. `isPending` misses a tap that arrives before the render.
+  function requestUnlock(): void {
+    if (!isOpened && queryClient.isMutating({ mutationKey }) === 0) mutate();
+  }
 
   if (!call.canUnlock) {
     return <CallNotice tone="neutral" icon="lock-closed" message={t('unlock.notGranted')} />;
@@ -48,8 +56,7 @@ export function UnlockButton({ call }: { call: LiveCall }): ReactElement {
         size="large"
         isLoading={isPending}
         isDisabled={call.phase !== 'active'}
-        // A second pulse can close a garage, so a tap on "Opened" sends nothing.
-        onPress={() => !isOpened && mutate()}
+        onPress={requestUnlock}
       />
     </View>
   );

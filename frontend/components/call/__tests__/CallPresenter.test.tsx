@@ -199,6 +199,16 @@ describe('Unlock', () => {
     expect(harness.countRequests(UNLOCK_ROUTE)).toBe(1);
   });
 
+  it('sends one request for two taps before a render', async () => {
+    const harness = await renderActiveCall();
+    harness.routes[UNLOCK_ROUTE] = OPENED;
+
+    fireEvent.press(screen.getByRole('button', { name: 'Unlock' }));
+    await pressControl('Unlock');
+
+    expect(harness.countRequests(UNLOCK_ROUTE)).toBe(1);
+  });
+
   it('says when the entrance did not respond', async () => {
     const harness = await renderActiveCall();
     harness.routes[UNLOCK_ROUTE] = { result: 'timeout', messageKey: 'entrance_timeout' };
