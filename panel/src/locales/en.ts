@@ -98,7 +98,7 @@ export default {
     field: 'Your message',
     send: 'Send message',
     sent: 'Message sent',
-    sentHint: 'They’ll see it on their phone.',
+    sentHint: 'It’s saved with your call.',
     notAllowed: 'This call can’t take a message anymore.',
   },
   door: {

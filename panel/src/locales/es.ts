@@ -100,7 +100,7 @@ export default {
     field: 'Tu mensaje',
     send: 'Enviar mensaje',
     sent: 'Mensaje enviado',
-    sentHint: 'Lo verán en su teléfono.',
+    sentHint: 'Queda guardado con tu llamada.',
     notAllowed: 'Ya no se puede dejar un mensaje en esta llamada.',
   },
   door: {

@@ -101,7 +101,7 @@ export default {
     field: 'Votre message',
     send: 'Envoyer le message',
     sent: 'Message envoyé',
-    sentHint: 'Il s’affichera sur leur téléphone.',
+    sentHint: 'Il est enregistré avec votre appel.',
     notAllowed: 'Il n’est plus possible de laisser un message pour cet appel.',
   },
   door: {
