@@ -48,6 +48,8 @@ function createNodeProject(directory, ignoredDirectories = []) {
 
 module.exports = {
   testTimeout: 20_000,
+  // Jest's default is one worker on a machine with two cores.
+  maxWorkers: 2,
   projects: [
     createAppProject('app', 'ios', {
       testMatch: APP_DIRECTORIES.map((directory) => `<rootDir>/${directory}/**/*.test.ts?(x)`),

@@ -6,7 +6,7 @@
     <meta name="color-scheme" content="dark" />
     <meta name="robots" content="noindex" />
     <meta name="mobile-web-app-capable" content="yes" />
-    <link rel="icon" href="../../design/logo.svg" />
+    <link rel="icon" href="data:," />
     <title>Lintel panel</title>
   </head>
   <body>

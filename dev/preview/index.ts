@@ -1,6 +1,7 @@
 import '@expo/metro-runtime';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { BackHandler } from 'react-native';
 
 import { registerApp } from '../../frontend/registerApp';
 import { selectFakeServer } from '../fake-server/selectFakeServer';
@@ -14,6 +15,9 @@ import { createBrowserMediaEngine } from './media/browserMediaEngine';
 
 // A page needs a landmark, which a phone screen does not have.
 document.getElementById('root')?.setAttribute('role', 'main');
+
+// A browser has no Android back button, and react-native-web logs an error for each listener.
+BackHandler.addEventListener = () => ({ remove() {} });
 
 registerApp({
   apiUrl: process.env.EXPO_PUBLIC_API_URL || window.location.origin,

@@ -51,7 +51,10 @@ async function startServer(supervisor: Supervisor, options: DevOptions): Promise
     smtpPort: ports.smtp,
     stateDirectory,
   });
-  const backend = new Backend(supervisor, environment);
+  const backend = new Backend(supervisor, {
+    ...environment,
+    LINTEL_PANEL_URL: `${getLoopbackUrl(ports.panel)}/panel/`,
+  });
   const manifestPath = path.join(stateDirectory, 'seed.json');
 
   await backend.runCommand('migrate');

@@ -15,7 +15,7 @@ SECRET_KEY = "development-only"
 ALLOWED_HOSTS = ["localhost", "127.0.0.1", urlsplit(PUBLIC_URL).hostname or ""]
 INSTALLED_APPS = [*INSTALLED_APPS, "lintel_dev"]
 MEDIA_ROOT = str(STATE_DIRECTORY / "media")
-STATIC_ROOT = None
+ROOT_URLCONF = "lintel_dev.urls"
 WHITENOISE_AUTOREFRESH = True
 
 globals().update(load_wallet_settings(STATE_DIRECTORY))
