@@ -8,38 +8,15 @@ import {
   CALL_ID,
   SECOND_CALL_ID,
 } from '../../../services/call/testing/callFixtures';
-import { advanceTime, startCallHarness } from '../../../services/call/testing/callHarness';
+import { advanceTime } from '../../../services/call/testing/callHarness';
 import { buildErrorResponse } from '../../../testing/fixtures';
-import { renderWithProviders } from '../../../testing/renderScreen';
-import { createPendingResponse } from '../../../testing/stubServer';
 import { DOUBLE_TAP_DELAY_MS } from '../../ui/TapGuard';
-import { CallPresenter } from '../CallPresenter';
+import { pressControl, renderActiveCall, renderPresenter } from '../testing/renderCall';
 
 jest.mock('expo-audio', () => require('../../../services/call/testing/stubAudio'));
 
 const CALL_PATH = `/api/v1/calls/${CALL_ID}`;
-const UNLOCK_ROUTE = `POST ${CALL_PATH}/unlock`;
 const REPLY_ROUTE = `POST ${CALL_PATH}/replies`;
-const OPENED = { result: 'ok', messageKey: null };
-
-async function renderPresenter() {
-  const harness = await startCallHarness();
-  await renderWithProviders(<CallPresenter />);
-  return harness;
-}
-
-async function pressControl(name: string, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime(500);
-}
-
-async function renderActiveCall(overrides = {}) {
-  const harness = await renderPresenter();
-  await harness.answer(overrides);
-  await harness.connectMedia();
-  await advanceTime(500);
-  return harness;
-}
 
 describe('the incoming screen', () => {
   it('names the entrance, the property and the unit', async () => {
@@ -185,66 +162,6 @@ describe('the in-call screen', () => {
     await pressControl('End and accept');
 
     expect(screen.getByRole('heading', { name: 'Main gate' })).toBeOnTheScreen();
-  });
-});
-
-describe('Unlock', () => {
-  it('sends nothing on a tap on "Opened"', async () => {
-    const harness = await renderActiveCall();
-    harness.routes[UNLOCK_ROUTE] = OPENED;
-
-    await pressControl('Unlock');
-    await pressControl('Opened');
-
-    expect(harness.countRequests(UNLOCK_ROUTE)).toBe(1);
-  });
-
-  it('sends one request for two taps before a render', async () => {
-    const harness = await renderActiveCall();
-    harness.routes[UNLOCK_ROUTE] = OPENED;
-
-    fireEvent.press(screen.getByRole('button', { name: 'Unlock' }));
-    await pressControl('Unlock');
-
-    expect(harness.countRequests(UNLOCK_ROUTE)).toBe(1);
-  });
-
-  it('says when the entrance did not respond', async () => {
-    const harness = await renderActiveCall();
-    harness.routes[UNLOCK_ROUTE] = { result: 'timeout', messageKey: 'entrance_timeout' };
-
-    await pressControl('Unlock');
-
-    expect(screen.getByText(/Entrance didn.t respond/)).toBeOnTheScreen();
-  });
-
-  it('says that the entrance did not respond when the request times out', async () => {
-    const harness = await renderActiveCall();
-    harness.routes[UNLOCK_ROUTE] = createPendingResponse;
-
-    await pressControl('Unlock');
-    await advanceTime(15_000);
-
-    expect(screen.getByText(/Entrance didn.t respond/)).toBeOnTheScreen();
-  });
-
-  it('works after media has failed', async () => {
-    const harness = await renderPresenter();
-    harness.routes[UNLOCK_ROUTE] = OPENED;
-    await harness.answer();
-    await advanceTime(6_000);
-    expect(screen.getByText(/Video and sound couldn't connect/)).toBeOnTheScreen();
-
-    await pressControl('Unlock');
-
-    expect(screen.getByRole('button', { name: 'Opened' })).toBeOnTheScreen();
-  });
-
-  it('is replaced by the reason outside the grant', async () => {
-    await renderActiveCall({ canUnlock: false });
-
-    expect(screen.queryByRole('button', { name: 'Unlock' })).toBeNull();
-    expect(screen.getByText("You don't have access to open this entrance.")).toBeOnTheScreen();
   });
 });
 
